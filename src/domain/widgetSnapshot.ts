@@ -9,7 +9,10 @@ export interface WidgetSnapshot {
   layoutDirection: WidgetDirection;
   /** Direction of the edition that `verses` come from. */
   verseDirection: WidgetDirection;
-  /** One verse per date, ascending. The widget shows its built-in verse on a date that is not listed. */
+  /**
+   * One verse per date, from yesterday (westward travel) to at least 60 days ahead. The widget shows its built-in
+   * verse on a date that is not listed.
+   */
   verses: WidgetVerse[];
   /** Shown before `streakLapseDate`, such as "5-day streak". */
   streakLabel: string;
