@@ -1,0 +1,1 @@
+"""Bible editions: the catalog, the pack builder and the routes that serve the packs."""
