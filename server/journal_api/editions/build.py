@@ -48,7 +48,9 @@ def main(argv: Sequence[str] | None = None) -> int:
     parser = argparse.ArgumentParser(
         prog="python -m journal_api.editions.build", description=__doc__
     )
-    parser.add_argument("edition_ids", nargs="*", help="editions to build (default: all)")
+    parser.add_argument(
+        "edition_ids", nargs="*", help="editions to build (default: all)"
+    )
     parser.add_argument(
         "--source-directory",
         action="append",
@@ -60,13 +62,17 @@ def main(argv: Sequence[str] | None = None) -> int:
 
     catalog = {entry.id: entry for entry in load_catalog()}
     if unknown_ids := sorted(set(arguments.edition_ids) - set(catalog)):
-        parser.error(f"unknown edition {', '.join(unknown_ids)}; choose from {', '.join(catalog)}")
+        parser.error(
+            f"unknown edition {', '.join(unknown_ids)}; choose from {', '.join(catalog)}"
+        )
 
     source_directories = list(arguments.source_directory)
     if environment_directory := os.environ.get("EDITION_SOURCE_DIRECTORY"):
         source_directories.append(Path(environment_directory))
     pack_directory = Path(os.environ.get("PACK_DIRECTORY") or DEFAULT_PACK_DIRECTORY)
-    resolver = SourceResolver(source_directories, cache_directory=pack_directory / "sources")
+    resolver = SourceResolver(
+        source_directories, cache_directory=pack_directory / "sources"
+    )
     entries = [catalog[edition_id] for edition_id in arguments.edition_ids or catalog]
     return build_packs(entries, resolver, pack_directory)
 

@@ -9,12 +9,18 @@ from journal_api.editions.files import compute_file_sha256, write_atomically
 from journal_api.editions.pack import get_pack_path, serialize_pack
 from journal_api.editions.parsers import parse_source
 from journal_api.editions.sources import SourceResolver
-from journal_api.editions.versification import check_versification, parse_table, read_table
+from journal_api.editions.versification import (
+    check_versification,
+    parse_table,
+    read_table,
+)
 
 BUILDER_DIRECTORY = Path(__file__).parent
 
 
-def build_pack(entry: CatalogEntry, resolver: SourceResolver, pack_directory: Path) -> Path:
+def build_pack(
+    entry: CatalogEntry, resolver: SourceResolver, pack_directory: Path
+) -> Path:
     source_paths = [resolver.resolve_path(source) for source in entry.sources]
     scripture = clean_scripture(parse_source(entry.format, source_paths), entry)
     versification = parse_table(read_table(entry.id))
@@ -22,7 +28,9 @@ def build_pack(entry: CatalogEntry, resolver: SourceResolver, pack_directory: Pa
 
     pack_path = get_pack_path(pack_directory, entry.id)
     write_atomically(pack_path, serialize_pack(entry, scripture, versification))
-    write_atomically(_get_fingerprint_path(pack_path), _compute_fingerprint(entry, pack_path))
+    write_atomically(
+        _get_fingerprint_path(pack_path), _compute_fingerprint(entry, pack_path)
+    )
     return pack_path
 
 
@@ -50,5 +58,9 @@ def _get_fingerprint_path(pack_path: Path) -> Path:
 def _compute_fingerprint(entry: CatalogEntry, pack_path: Path) -> bytes:
     """Hash the pack with all its inputs. The catalog entry contains the sources' hashes."""
     file_paths = [pack_path, *sorted(BUILDER_DIRECTORY.rglob("*.py"))]
-    parts = [entry.model_dump_json(), read_table(entry.id), *map(compute_file_sha256, file_paths)]
+    parts = [
+        entry.model_dump_json(),
+        read_table(entry.id),
+        *map(compute_file_sha256, file_paths),
+    ]
     return hashlib.sha256("\0".join(parts).encode()).hexdigest().encode()

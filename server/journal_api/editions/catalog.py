@@ -32,7 +32,7 @@ class CatalogEntry(EditionMetadata):
     id: Annotated[str, Field(pattern=r"^[a-z]+-[a-z0-9]+$")]
     format: SourceFormat
     sources: Annotated[list[SourceFile], Field(min_length=1)]
-    replacements: list[Replacement] = []
+    replacements: tuple[Replacement, ...] = ()
     # Matches a chapter title inside verse 1; group 1 is the title.
     title_pattern: re.Pattern[str] | None = None
     has_uppercase_openings: bool = False

@@ -19,12 +19,16 @@ PACK_CONTENT = {PACK_MEDIA_TYPE: {"schema": {"type": "string", "format": "binary
 def create_editions_router(pack_directory: Path) -> APIRouter:
     router = APIRouter(prefix="/editions", tags=["editions"])
     # A request's id is only a key here, so it never becomes part of a path.
-    pack_paths = {entry.id: get_pack_path(pack_directory, entry.id) for entry in load_catalog()}
+    pack_paths = {
+        entry.id: get_pack_path(pack_directory, entry.id) for entry in load_catalog()
+    }
 
     @router.get("", operation_id="listEditions")
     def list_editions() -> list[Edition]:
         """List the editions whose packs are built, in catalog order."""
-        return [edition for path in pack_paths.values() if (edition := find_edition(path))]
+        return [
+            edition for path in pack_paths.values() if (edition := find_edition(path))
+        ]
 
     @router.get(
         "/{id}/pack",
@@ -37,7 +41,9 @@ def create_editions_router(pack_directory: Path) -> APIRouter:
             416: {"description": "The range starts past the end of the pack"},
         },
     )
-    def get_edition_pack(edition_id: Annotated[str, PathParameter(alias="id")]) -> FileResponse:
+    def get_edition_pack(
+        edition_id: Annotated[str, PathParameter(alias="id")],
+    ) -> FileResponse:
         """Download a pack. Supports `Range` and `If-Range`; the ETag is the quoted SHA-256."""
         pack_path = pack_paths.get(edition_id)
         if pack_path is None or (edition := find_edition(pack_path)) is None:

@@ -25,14 +25,18 @@ class SourceResolver:
 
     def resolve_path(self, source: SourceFile) -> Path:
         cache_path = self.cache_directory / source.sha256 / source.file_name
-        local_paths = [directory / source.file_name for directory in self.source_directories]
+        local_paths = [
+            directory / source.file_name for directory in self.source_directories
+        ]
         for path in [*local_paths, cache_path]:
             if path.is_file():
                 _verify_sha256(source, compute_file_sha256(path), origin=str(path))
                 return path
 
         content = self._download_source(source)
-        _verify_sha256(source, hashlib.sha256(content).hexdigest(), origin=str(source.url))
+        _verify_sha256(
+            source, hashlib.sha256(content).hexdigest(), origin=str(source.url)
+        )
         write_atomically(cache_path, content)
         return cache_path
 
@@ -46,10 +50,14 @@ class SourceResolver:
                 content: bytes = response.read(MAX_SOURCE_BYTES)
                 missing_byte_count = response.length
         except (HTTPError, HTTPException) as error:
-            raise SourceUnavailableError(f"{failure} its download failed: {error}") from error
+            raise SourceUnavailableError(
+                f"{failure} its download failed: {error}"
+            ) from error
         except OSError as error:
             self._unreachable_hosts.add(host)
-            raise SourceUnavailableError(f"{failure} {host} is unreachable: {error}") from error
+            raise SourceUnavailableError(
+                f"{failure} {host} is unreachable: {error}"
+            ) from error
         if len(content) == MAX_SOURCE_BYTES:
             raise CorruptSourceError(f"{source.url} exceeds {MAX_SOURCE_BYTES} bytes")
         if missing_byte_count:
@@ -59,4 +67,6 @@ class SourceResolver:
 
 def _verify_sha256(source: SourceFile, actual_sha256: str, origin: str) -> None:
     if actual_sha256 != source.sha256:
-        raise CorruptSourceError(f"{origin} has SHA-256 {actual_sha256}, expected {source.sha256}")
+        raise CorruptSourceError(
+            f"{origin} has SHA-256 {actual_sha256}, expected {source.sha256}"
+        )
