@@ -7,7 +7,7 @@ const IGNORED_CHARACTERS =
 
 /** Whitespace and punctuation, except space and line feed. U+200C and U+200D join emoji and are kept. */
 const SEPARATORS =
-  /[^\n 0-9a-z\u00aa\u00b5\u00ba\u00c0-\u060b\u060e-\u061a\u0620-\u0669\u066e-\u06d3\u06d5-\u1fff\u200c\u200d\u2070-\u2dff\u2e80-\u2fff\u3004-\u3007\u3020-\ufd3d\ufd40-\uffff]/g;
+  /[^\n 0-9a-z\u00aa\u00b5\u00ba\u00c0-\u02bb\u02bd-\u060b\u060e-\u061a\u0620-\u0669\u066e-\u06d3\u06d5-\u1fff\u200c\u200d\u2070-\u2dff\u2e80-\u2fff\u3004-\u3007\u3020-\ufd3d\ufd40-\uff00\uff10-\uff19\uff21-\uffff]/g;
 
 /** Letters that NFD leaves whole. */
 const LETTER_FOLDS = [
@@ -33,13 +33,15 @@ function normalizeMultilineText(text: string): string {
   for (const [letter, replacement] of LETTER_FOLDS) {
     folded = folded.replaceAll(letter, replacement);
   }
+  // NFC restores the letters of other scripts that NFD splits, such as Hangul syllables.
   return folded
     .replace(ARABIC_INDIC_DIGITS, convertDigitToAscii)
     .replace(SEPARATORS, ' ')
     .replace(/ {2,}/g, ' ')
     .replaceAll(' \n', '\n')
     .replaceAll('\n ', '\n')
-    .replace(/^ | $/g, '');
+    .replace(/^ | $/g, '')
+    .normalize('NFC');
 }
 
 /** Returns the words of `text` in lower case, without accents or punctuation, joined by single spaces. */
