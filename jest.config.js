@@ -1,0 +1,24 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@expo',
+  'expo',
+  '@formatjs',
+  '@shopify/flash-list',
+  'uuid',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  testEnvironment: './test/setup/environment.js',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testMatch: ['<rootDir>/{src,test,dev,scripts}/**/*.test.{ts,tsx}'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/server'],
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./test/setup/nativeModules.ts'],
+  testTimeout: 60_000,
+  workerIdleMemoryLimit: '1500MB',
+};
