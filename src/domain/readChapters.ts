@@ -1,0 +1,114 @@
+import type { ChapterOutline, Outline } from './outline';
+import type { CanonicalRange, ChapterRead } from './records';
+import { toChapterKey } from './scripture';
+
+/** Editions move a few verses across chapter ends, so most of a chapter's text stands for all of it. */
+const MIN_COVERED_SHARE = 0.75;
+const VERSE_POSITIONS_PER_CHAPTER = 1000;
+
+type Interval = [firstPosition: number, lastPosition: number];
+
+const toPosition = (chapter: number, verse: number): number => chapter * VERSE_POSITIONS_PER_CHAPTER + verse;
+
+const getOwnSpans = ({ bookId, spans }: ChapterOutline) => spans.filter((span) => span.bookId === bookId);
+
+export function getCanonicalRange(chapter: ChapterOutline): CanonicalRange {
+  const spans = getOwnSpans(chapter).sort((first, second) => first.chapter - second.chapter);
+  const firstSpan = spans[0]!;
+  const lastSpan = spans.at(-1)!;
+  return {
+    firstChapter: firstSpan.chapter,
+    firstVerse: firstSpan.firstVerse,
+    lastChapter: lastSpan.chapter,
+    lastVerse: lastSpan.lastVerse,
+  };
+}
+
+function toInterval(range: CanonicalRange): Interval {
+  return [toPosition(range.firstChapter, range.firstVerse), toPosition(range.lastChapter, range.lastVerse)];
+}
+
+function mergeIntervals(intervals: Interval[]): Interval[] {
+  const merged: Interval[] = [];
+  for (const [first, last] of intervals.sort((a, b) => a[0] - b[0])) {
+    const previous = merged.at(-1);
+    if (previous && first <= previous[1]) previous[1] = Math.max(previous[1], last);
+    else merged.push([first, last]);
+  }
+  return merged;
+}
+
+function calculateCoveredShare(chapter: ChapterOutline, disjointIntervals: readonly Interval[]): number {
+  let verseCount = 0;
+  let coveredCount = 0;
+  for (const span of getOwnSpans(chapter)) {
+    const spanFirst = toPosition(span.chapter, span.firstVerse);
+    const spanLast = toPosition(span.chapter, span.lastVerse);
+    verseCount += spanLast - spanFirst + 1;
+    for (const [first, last] of disjointIntervals) {
+      coveredCount += Math.max(0, Math.min(last, spanLast) - Math.max(first, spanFirst) + 1);
+    }
+  }
+  return coveredCount / verseCount;
+}
+
+/**
+ * Returns the keys (`toChapterKey`) of an edition's printed chapters that `reads` fill. A read in the same
+ * edition fills exactly its chapter; reads in other editions fill the chapters whose text they cover.
+ */
+export function findReadChapters(
+  editionId: string,
+  outline: Outline,
+  reads: readonly ChapterRead[],
+): Set<string> {
+  const ownKeys = new Set<string>();
+  const intervalsByBook = new Map<string, Map<string, Interval>>();
+  for (const read of reads) {
+    if (read.editionId === editionId) {
+      ownKeys.add(toChapterKey(read));
+    } else {
+      const intervals = intervalsByBook.get(read.bookId) ?? new Map<string, Interval>();
+      intervals.set(`${read.editionId} ${read.chapter}`, toInterval(read));
+      intervalsByBook.set(read.bookId, intervals);
+    }
+  }
+
+  const readKeys = new Set<string>();
+  for (const [bookId, chapters] of outline.books) {
+    const intervals = mergeIntervals([...(intervalsByBook.get(bookId)?.values() ?? [])]);
+    for (const chapter of chapters) {
+      const chapterKey = toChapterKey(chapter);
+      const isCovered =
+        intervals.length > 0 && calculateCoveredShare(chapter, intervals) >= MIN_COVERED_SHARE;
+      if (isCovered || ownKeys.has(chapterKey)) readKeys.add(chapterKey);
+    }
+  }
+  return readKeys;
+}
+
+/** Whether a read contributes to a printed chapter, so that marking the chapter unread must delete it. */
+export function isReadOfChapter(read: ChapterRead, editionId: string, chapter: ChapterOutline): boolean {
+  if (read.bookId !== chapter.bookId) return false;
+  if (read.editionId === editionId) return read.chapter === chapter.chapter;
+  return calculateCoveredShare(chapter, [toInterval(read)]) > 1 - MIN_COVERED_SHARE;
+}
+
+/** Counts the distinct chapters among `reads`, whichever editions they were read in. */
+export function countDistinctChapters(
+  editionId: string,
+  outline: Outline,
+  reads: readonly ChapterRead[],
+): number {
+  const readKeys = findReadChapters(editionId, outline, reads);
+  const filledChapters = outline.chapters.filter((chapter) => readKeys.has(toChapterKey(chapter)));
+  const otherKeys = reads
+    .filter((read) => read.editionId !== editionId)
+    .filter((read) => !filledChapters.some((chapter) => isReadOfChapter(read, editionId, chapter)))
+    .map((read) => `${read.bookId} ${read.firstChapter}:${read.firstVerse}`);
+  return readKeys.size + new Set(otherKeys).size;
+}
+
+/** A percentage with one decimal place. */
+export function calculatePercent(readCount: number, totalCount: number): number {
+  return totalCount === 0 ? 0 : Math.round((readCount / totalCount) * 1000) / 10;
+}
