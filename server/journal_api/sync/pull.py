@@ -1,0 +1,50 @@
+from typing import NamedTuple
+
+from sqlalchemy import bindparam, select
+
+from journal_api.database import Database, get_table
+from journal_api.sync.models import SyncRecord
+from journal_api.sync.payload import render_stored_record
+
+MAX_PAGE_RECORDS = 500
+MAX_PAGE_CHARACTERS = 1_000_000
+
+record_table = get_table(SyncRecord)
+
+SELECT_PAGE = (
+    select(record_table.c.payload, record_table.c.sequence, record_table.c.device_id)
+    # For a large account the optimizer can choose the primary key and sort all of its rows.
+    .with_hint(record_table, "FORCE INDEX (ix_sync_record_sequence)")
+    .where(record_table.c.account_id == bindparam("account_id"))
+    .where(record_table.c.sequence > bindparam("since"))
+    .order_by(record_table.c.sequence)
+    .limit(MAX_PAGE_RECORDS + 1)
+)
+
+
+class Page(NamedTuple):
+    rendered_records: list[str]
+    next_cursor: int
+    has_more: bool
+
+
+def load_page(database: Database, account_id: int, since: int) -> Page:
+    with database.connect() as connection:
+        rows = connection.execute(SELECT_PAGE, {"account_id": account_id, "since": since}).all()
+    rendered_records = []
+    character_count = 0
+    next_cursor = since
+    for payload, sequence, device_id in rows[:MAX_PAGE_RECORDS]:
+        rendered_records.append(render_stored_record(payload, sequence, device_id))
+        next_cursor = sequence
+        character_count += len(payload)
+        if character_count >= MAX_PAGE_CHARACTERS:
+            break
+    return Page(rendered_records, next_cursor, has_more=len(rows) > len(rendered_records))
+
+
+def render_page(page: Page) -> str:
+    """Return the JSON of a PullResponse."""
+    records = ",".join(page.rendered_records)
+    has_more = "true" if page.has_more else "false"
+    return f'{{"records":[{records}],"nextCursor":{page.next_cursor},"hasMore":{has_more}}}'
