@@ -6,6 +6,7 @@ import sys
 from contextlib import suppress
 
 import uvicorn
+from sqlalchemy import make_url
 from sqlalchemy.exc import OperationalError
 
 from dev.application import create_dev_app, create_dev_settings, create_test_settings
@@ -48,6 +49,7 @@ def serve_with_dev_database(host: str, port: int) -> None:
 def serve_with_temporary_database(host: str, port: int) -> None:
     try:
         with create_temporary_database() as database_url:
+            print(f"Using temporary database {make_url(database_url).database}", flush=True)
             serve_api(create_test_settings(database_url), host, port)
     except OperationalError as error:
         sys.exit(
