@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { BORDER_WIDTH, ICON_SIZE, RADIUS, SIZE, SPACING } from '@/constants/design';
+import { createStyleHook } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface FilterChipProps {
+  label: string;
+  isSelected: boolean;
+  /** A color value shown as a dot, such as `colors.swatch.yellow`. */
+  dotColor?: string;
+  /** Use `radio` inside a `radiogroup` when exactly one chip is selected. */
+  role?: 'checkbox' | 'radio';
+  onPress: () => void;
+}
+
+export function FilterChip({
+  label,
+  isSelected,
+  dotColor,
+  role = 'checkbox',
+  onPress,
+}: FilterChipProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable label={label} role={role} aria-checked={isSelected} onPress={onPress} style={styles.target}>
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        {isSelected && <Icon name="check" size="sm" color="primary" />}
+        {dotColor !== undefined && <View style={[styles.dot, { backgroundColor: dotColor }]} />}
+        <AppText variant="label" color={isSelected ? 'primary' : 'textMuted'} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  target: { justifyContent: 'center', maxWidth: '100%' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs + SPACING.xxs,
+    minHeight: SIZE.chip,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.button,
+    borderWidth: BORDER_WIDTH.thin,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  dot: { width: ICON_SIZE.xs, height: ICON_SIZE.xs, borderRadius: RADIUS.full },
+  label: { flexShrink: 1 },
+}));

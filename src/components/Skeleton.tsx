@@ -1,0 +1,76 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+
+import type { ColorRole } from '@/constants/colors';
+import { DURATION, OPACITY, RADIUS, SIZE, SPACING } from '@/constants/design';
+import { useTheme } from '@/hooks/useTheme';
+
+import { Card } from './Card';
+
+interface SkeletonProps {
+  width?: DimensionValue;
+  height?: number;
+  radius?: number;
+  color?: ColorRole;
+}
+
+/** A pulsing placeholder block. Reanimated skips the pulse when the system reduces motion. */
+export function Skeleton({
+  width = '100%',
+  height = SPACING.lg,
+  radius = RADIUS.pill,
+  color = 'border',
+}: SkeletonProps): ReactNode {
+  const { colors } = useTheme();
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(OPACITY.skeleton, { duration: DURATION.long }), -1, true));
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      style={[{ width, height, borderRadius: radius, backgroundColor: colors[color] }, pulseStyle]}
+    />
+  );
+}
+
+/** Placeholder cards, announced as one loading indicator. */
+export function SkeletonList({
+  rowCount = 5,
+  style,
+}: {
+  rowCount?: number;
+  style?: StyleProp<ViewStyle>;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      aria-busy
+      style={[styles.list, style]}
+    >
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Card key={index} style={styles.card}>
+          <Skeleton width={SIZE.tile} height={SIZE.tile} radius={RADIUS.tile} />
+          <View style={styles.lines}>
+            <Skeleton width="45%" />
+            <Skeleton height={SPACING.md} />
+            <Skeleton width="70%" height={SPACING.md} />
+          </View>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.md },
+  card: { flexDirection: 'row', gap: SPACING.md },
+  lines: { flex: 1, gap: SPACING.sm },
+});

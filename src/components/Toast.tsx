@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BORDER_WIDTH, DURATION, RADIUS, SIZE, SPACING } from '@/constants/design';
+import { createStyleHook } from '@/hooks/useTheme';
+import type { ToastOptions } from '@/hooks/useToast';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const TOAST_TONES = {
+  default: { icon: 'check-circle', text: 'onToast', accent: 'toastAccent' },
+  accent: { icon: 'award', text: 'text', accent: 'accent' },
+  error: { icon: 'alert-circle', text: 'onError', accent: 'onError' },
+} as const;
+
+/** Rendered by ToastProvider, above the tab bar, the home bar and the keyboard. */
+export function Toast({
+  message,
+  icon,
+  tone = 'default',
+  action,
+  onDismiss,
+}: ToastOptions & { onDismiss: () => void }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { icon: defaultIcon, text, accent } = TOAST_TONES[tone];
+  return (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, { bottom: insets.bottom + SIZE.tabBar + SPACING.md }]}
+    >
+      <Animated.View entering={FadeInDown.duration(DURATION.medium)} style={[styles.toast, styles[tone]]}>
+        <Icon name={icon ?? defaultIcon} color={accent} />
+        <View style={styles.message}>
+          <AppText role="alert" variant="label" color={text}>
+            {message}
+          </AppText>
+        </View>
+        {action && (
+          <Touchable
+            label={action.label}
+            onPress={() => {
+              // Dismissing first keeps a toast that the action itself shows.
+              onDismiss();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <AppText variant="label" weight="semibold" color={accent} align="center">
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </Animated.View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  container: {
+    position: 'absolute',
+    width: '100%',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.lg,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    width: '100%',
+    maxWidth: SIZE.contentMaxWidth,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    boxShadow: `0 ${SPACING.xs}px ${SPACING.lg}px ${colors.shadow}`,
+  },
+  default: { backgroundColor: colors.toast },
+  accent: {
+    backgroundColor: colors.accentTint,
+    borderWidth: BORDER_WIDTH.thin,
+    borderColor: colors.accentBorder,
+  },
+  error: { backgroundColor: colors.error },
+  message: { flex: 1, paddingVertical: SPACING.lg },
+  action: { justifyContent: 'center', maxWidth: '40%' },
+}));

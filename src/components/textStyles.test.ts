@@ -1,0 +1,44 @@
+import { I18nManager } from 'react-native';
+
+import { detectTextDirection, getProseFont, getProseInputStyle, getTextAlignmentStyle } from './textStyles';
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('getTextAlignmentStyle', () => {
+  it.each([
+    { direction: 'ltr', isRTL: false, expected: 'left' },
+    { direction: 'rtl', isRTL: false, expected: 'right' },
+    { direction: 'ltr', isRTL: true, expected: 'right' },
+    { direction: 'rtl', isRTL: true, expected: 'left' },
+  ] as const)('uses $expected for $direction text when isRTL is $isRTL', ({ direction, isRTL, expected }) => {
+    jest.replaceProperty(I18nManager, 'isRTL', isRTL);
+
+    expect(getTextAlignmentStyle(direction).textAlign).toBe(expected);
+  });
+});
+
+describe('getProseInputStyle', () => {
+  it('does not swap the alignment in a right-to-left layout', () => {
+    jest.replaceProperty(I18nManager, 'isRTL', true);
+
+    expect(getProseInputStyle({ direction: 'rtl' }).textAlign).toBe('right');
+  });
+});
+
+describe('getProseFont', () => {
+  it('uses Amiri with a line height of 2 for right-to-left text', () => {
+    const { fontFamily, fontSize = 0, lineHeight } = getProseFont({ direction: 'rtl', variant: 'reader' });
+
+    expect({ fontFamily, lineHeight }).toEqual({ fontFamily: 'Amiri_400Regular', lineHeight: fontSize * 2 });
+  });
+});
+
+describe('detectTextDirection', () => {
+  it.each([
+    { text: '1. سلام and peace', fallback: 'ltr', expected: 'rtl' },
+    { text: '“Život” سلام', fallback: 'rtl', expected: 'ltr' },
+    { text: '23:4', fallback: 'rtl', expected: 'rtl' },
+  ] as const)('returns $expected for $text', ({ text, fallback, expected }) => {
+    expect(detectTextDirection(text, fallback)).toBe(expected);
+  });
+});
