@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AnimatedCircularProgress } from 'react-native-circular-progress';
+import { AnimatedCircularProgress, CircularProgress } from 'react-native-circular-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { DURATION, RING_SIZE } from '@/constants/design';
@@ -31,20 +31,23 @@ export function ProgressRing({ progress, size = 'md', text, icon, label }: Progr
   const isMotionReduced = useReducedMotion();
   const percent = convertToPercent(progress);
   const { diameter, strokeWidth } = RING_SIZE[size];
+  const ringProps = {
+    size: diameter,
+    width: strokeWidth,
+    fill: percent,
+    rotation: 0,
+    lineCap: 'round',
+    tintColor: colors.primary,
+    backgroundColor: colors.fill,
+    style: mirrorStyle,
+  } as const;
   return (
     <View {...getProgressAccessibilityProps(percent, label)} style={{ width: diameter, height: diameter }}>
-      <AnimatedCircularProgress
-        size={diameter}
-        width={strokeWidth}
-        fill={percent}
-        prefill={isMotionReduced ? percent : 0}
-        duration={isMotionReduced ? 0 : DURATION.long}
-        rotation={0}
-        lineCap="round"
-        tintColor={colors.primary}
-        backgroundColor={colors.fill}
-        style={mirrorStyle}
-      />
+      {isMotionReduced ? (
+        <CircularProgress {...ringProps} />
+      ) : (
+        <AnimatedCircularProgress {...ringProps} duration={DURATION.long} />
+      )}
       <View style={[StyleSheet.absoluteFill, styles.center]}>
         {icon ? (
           <Icon name={icon} color="primary" />

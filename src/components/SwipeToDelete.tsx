@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type AccessibilityProps } from 'react-native';
+import { I18nManager, View, type AccessibilityProps } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/design';
@@ -24,19 +24,20 @@ interface SwipeToDeleteProps {
 export function SwipeToDelete({ onDelete, label, children }: SwipeToDeleteProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isRtl = useLayoutDirection() === 'rtl';
+  const direction = useLayoutDirection();
+  const isRtl = direction === 'rtl';
   const swipeableRef = useRef<SwipeableMethods>(null);
   const actionLabel = label ?? t('common.delete');
 
   function handleOpen() {
     // The row stays mounted when the delete fails, and a list may recycle it for another item.
-    swipeableRef.current?.reset();
+    swipeableRef.current?.close();
     onDelete();
   }
 
   function renderAction() {
     return (
-      <View aria-hidden style={styles.action}>
+      <View aria-hidden style={[styles.action, { direction }]}>
         <Icon name="trash-2" color="onError" />
         <AppText
           variant="caption"
@@ -57,6 +58,9 @@ export function SwipeToDelete({ onDelete, label, children }: SwipeToDeleteProps)
       renderRightActions={isRtl ? undefined : renderAction}
       leftThreshold={SIZE.swipeAction}
       rightThreshold={SIZE.swipeAction}
+      // The library measures its actions in the direction of I18nManager, which may differ from the layout's.
+      containerStyle={{ direction: I18nManager.isRTL ? 'rtl' : 'ltr' }}
+      childrenContainerStyle={[styles.row, { direction }]}
       onSwipeableOpen={handleOpen}
     >
       {children({
@@ -70,6 +74,8 @@ export function SwipeToDelete({ onDelete, label, children }: SwipeToDeleteProps)
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  // Opaque, because a pressed row is translucent and the action is behind it.
+  row: { borderRadius: RADIUS.card, backgroundColor: colors.background },
   action: {
     flex: 1,
     flexDirection: 'row',
