@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
@@ -31,7 +32,8 @@ const REMOTE_VIEW_CLASSES = ['FrameLayout', 'LinearLayout', 'RelativeLayout', 'I
 
 export function checkAndroidManifest(project: Project): void {
   const manifest = project.readFile(MANIFEST_PATH);
-  const [receiverName = ''] = findMatches(manifest, /<receiver android:name="([\w.]+)"/g);
+  const [receiverName] = findMatches(manifest, /<receiver android:name="([\w.]+)"/g);
+  assert.ok(receiverName, `${MANIFEST_PATH} has no receiver`);
   const receiverSource = project.readFile(`${SOURCE_DIRECTORY}/java/${receiverName.replaceAll('.', '/')}.kt`);
   assertIncludes(receiverSource, ': AppWidgetProvider()', receiverName);
   for (const expectedText of [

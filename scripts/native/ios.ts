@@ -24,7 +24,7 @@ export function checkIosTargets(project: Project): void {
   const infoPlist = project.readFile(`${APP_DIRECTORY}/Info.plist`);
   assertIncludes(infoPlist, '<string>dailybiblejournal</string>', 'Info.plist');
   assert.doesNotMatch(infoPlist, /ExpoLocalization_\w+RTL/, 'Info.plist has a key that overwrites forceRTL');
-  // expo-dev-launcher adds the local-network description, and removes it from release builds.
+  // expo-dev-launcher adds the local-network description, and a build phase that removes it from release builds.
   assertSameMembers(
     findMatches(infoPlist, /<key>NS(\w+)UsageDescription/g),
     ['FaceID', 'LocalNetwork'],

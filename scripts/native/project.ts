@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { cpSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
@@ -22,12 +22,14 @@ export class Project {
   }
 
   runCommand(command: string, commandArguments: string[]): string {
-    return execFileSync(command, commandArguments, {
+    const { error, status, stdout, stderr } = spawnSync(command, commandArguments, {
       cwd: this.root,
       encoding: 'utf8',
-      stdio: 'pipe',
       env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     });
+    assert.ifError(error);
+    assert.equal(status, 0, `${command} exited with status ${status}:\n${stdout}${stderr}`);
+    return stdout;
   }
 
   resolvePath(filePath: string): string {
