@@ -14,6 +14,17 @@ from journal_api.editions.sources import SourceResolver
 DEFAULT_PACK_DIRECTORY = Path(__file__).parents[2] / "packs"
 
 
+def get_pack_directory() -> Path:
+    return Path(os.environ.get("PACK_DIRECTORY") or DEFAULT_PACK_DIRECTORY)
+
+
+def create_resolver(source_directories: Sequence[Path]) -> SourceResolver:
+    """Search `source_directories`, then EDITION_SOURCE_DIRECTORY, then earlier downloads."""
+    if environment_directory := os.environ.get("EDITION_SOURCE_DIRECTORY"):
+        source_directories = [*source_directories, Path(environment_directory)]
+    return SourceResolver(source_directories, cache_directory=get_pack_directory() / "sources")
+
+
 def build_packs(
     entries: Sequence[CatalogEntry], resolver: SourceResolver, pack_directory: Path
 ) -> int:
@@ -48,9 +59,7 @@ def main(argv: Sequence[str] | None = None) -> int:
     parser = argparse.ArgumentParser(
         prog="python -m journal_api.editions.build", description=__doc__
     )
-    parser.add_argument(
-        "edition_ids", nargs="*", help="editions to build (default: all)"
-    )
+    parser.add_argument("edition_ids", nargs="*", help="editions to build (default: all)")
     parser.add_argument(
         "--source-directory",
         action="append",
@@ -62,19 +71,11 @@ def main(argv: Sequence[str] | None = None) -> int:
 
     catalog = {entry.id: entry for entry in load_catalog()}
     if unknown_ids := sorted(set(arguments.edition_ids) - set(catalog)):
-        parser.error(
-            f"unknown edition {', '.join(unknown_ids)}; choose from {', '.join(catalog)}"
-        )
+        parser.error(f"unknown edition {', '.join(unknown_ids)}; choose from {', '.join(catalog)}")
 
-    source_directories = list(arguments.source_directory)
-    if environment_directory := os.environ.get("EDITION_SOURCE_DIRECTORY"):
-        source_directories.append(Path(environment_directory))
-    pack_directory = Path(os.environ.get("PACK_DIRECTORY") or DEFAULT_PACK_DIRECTORY)
-    resolver = SourceResolver(
-        source_directories, cache_directory=pack_directory / "sources"
-    )
+    resolver = create_resolver(arguments.source_directory)
     entries = [catalog[edition_id] for edition_id in arguments.edition_ids or catalog]
-    return build_packs(entries, resolver, pack_directory)
+    return build_packs(entries, resolver, get_pack_directory())
 
 
 if __name__ == "__main__":

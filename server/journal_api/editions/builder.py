@@ -18,9 +18,7 @@ from journal_api.editions.versification import (
 BUILDER_DIRECTORY = Path(__file__).parent
 
 
-def build_pack(
-    entry: CatalogEntry, resolver: SourceResolver, pack_directory: Path
-) -> Path:
+def build_pack(entry: CatalogEntry, resolver: SourceResolver, pack_directory: Path) -> Path:
     source_paths = [resolver.resolve_path(source) for source in entry.sources]
     scripture = clean_scripture(parse_source(entry.format, source_paths), entry)
     versification = parse_table(read_table(entry.id))
@@ -28,9 +26,7 @@ def build_pack(
 
     pack_path = get_pack_path(pack_directory, entry.id)
     write_atomically(pack_path, serialize_pack(entry, scripture, versification))
-    write_atomically(
-        _get_fingerprint_path(pack_path), _compute_fingerprint(entry, pack_path)
-    )
+    write_atomically(_get_fingerprint_path(pack_path), _compute_fingerprint(entry, pack_path))
     return pack_path
 
 

@@ -59,9 +59,7 @@ def _serialize_chapters(
         chapter: JsonObject = {"chapter": chapter_reference.chapter}
         if title := scripture.titles.get(chapter_reference):
             chapter["title"] = title
-        chapters_by_book[chapter_reference.book_id].append(
-            {**chapter, "verses": verses}
-        )
+        chapters_by_book[chapter_reference.book_id].append({**chapter, "verses": verses})
     return chapters_by_book
 
 

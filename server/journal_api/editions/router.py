@@ -19,16 +19,12 @@ PACK_CONTENT = {PACK_MEDIA_TYPE: {"schema": {"type": "string", "format": "binary
 def create_editions_router(pack_directory: Path) -> APIRouter:
     router = APIRouter(prefix="/editions", tags=["editions"])
     # A request's id is only a key here, so it never becomes part of a path.
-    pack_paths = {
-        entry.id: get_pack_path(pack_directory, entry.id) for entry in load_catalog()
-    }
+    pack_paths = {entry.id: get_pack_path(pack_directory, entry.id) for entry in load_catalog()}
 
     @router.get("", operation_id="listEditions")
     def list_editions() -> list[Edition]:
         """List the editions whose packs are built, in catalog order."""
-        return [
-            edition for path in pack_paths.values() if (edition := find_edition(path))
-        ]
+        return [edition for path in pack_paths.values() if (edition := find_edition(path))]
 
     @router.get(
         "/{id}/pack",

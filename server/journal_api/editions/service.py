@@ -31,9 +31,7 @@ def find_edition(pack_path: Path) -> Edition | None:
 def _read_edition(pack_path: Path, size_bytes: int, _modified_at_ns: int) -> Edition:
     """Read and hash a pack once. The modification time is in the key to detect a rebuild."""
     manifest = read_manifest(pack_path)
-    testaments = (
-        "NT" if book.id in NEW_TESTAMENT_BOOK_IDS else "OT" for book in manifest.books
-    )
+    testaments = ("NT" if book.id in NEW_TESTAMENT_BOOK_IDS else "OT" for book in manifest.books)
     return Edition.model_validate(
         {
             **manifest.dump_metadata(),

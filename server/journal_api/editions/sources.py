@@ -23,22 +23,24 @@ class SourceResolver:
     # All sources share a host, so an offline machine waits for one timeout, not one per edition.
     _unreachable_hosts: set[str] = field(default_factory=set, init=False)
 
+    def find_local_path(self, source: SourceFile) -> Path | None:
+        paths = [directory / source.file_name for directory in self.source_directories]
+        paths.append(self._get_cache_path(source))
+        return next((path for path in paths if path.is_file()), None)
+
     def resolve_path(self, source: SourceFile) -> Path:
-        cache_path = self.cache_directory / source.sha256 / source.file_name
-        local_paths = [
-            directory / source.file_name for directory in self.source_directories
-        ]
-        for path in [*local_paths, cache_path]:
-            if path.is_file():
-                _verify_sha256(source, compute_file_sha256(path), origin=str(path))
-                return path
+        if path := self.find_local_path(source):
+            _verify_sha256(source, compute_file_sha256(path), origin=str(path))
+            return path
 
         content = self._download_source(source)
-        _verify_sha256(
-            source, hashlib.sha256(content).hexdigest(), origin=str(source.url)
-        )
+        _verify_sha256(source, hashlib.sha256(content).hexdigest(), origin=str(source.url))
+        cache_path = self._get_cache_path(source)
         write_atomically(cache_path, content)
         return cache_path
+
+    def _get_cache_path(self, source: SourceFile) -> Path:
+        return self.cache_directory / source.sha256 / source.file_name
 
     def _download_source(self, source: SourceFile) -> bytes:
         host = f"{source.url.host}:{source.url.port}"
@@ -50,16 +52,12 @@ class SourceResolver:
                 content: bytes = response.read(MAX_SOURCE_BYTES)
                 missing_byte_count = response.length
         except (HTTPError, HTTPException) as error:
-            raise SourceUnavailableError(
-                f"{failure} its download failed: {error}"
-            ) from error
+            raise SourceUnavailableError(f"{failure} its download failed: {error}") from error
         except OSError as error:
             self._unreachable_hosts.add(host)
-            raise SourceUnavailableError(
-                f"{failure} {host} is unreachable: {error}"
-            ) from error
+            raise SourceUnavailableError(f"{failure} {host} is unreachable: {error}") from error
         if len(content) == MAX_SOURCE_BYTES:
-            raise CorruptSourceError(f"{source.url} exceeds {MAX_SOURCE_BYTES} bytes")
+            raise CorruptSourceError(f"{source.url} reaches the {MAX_SOURCE_BYTES}-byte limit")
         if missing_byte_count:
             raise SourceUnavailableError(f"{failure} its download was truncated")
         return content
@@ -67,6 +65,4 @@ class SourceResolver:
 
 def _verify_sha256(source: SourceFile, actual_sha256: str, origin: str) -> None:
     if actual_sha256 != source.sha256:
-        raise CorruptSourceError(
-            f"{origin} has SHA-256 {actual_sha256}, expected {source.sha256}"
-        )
+        raise CorruptSourceError(f"{origin} has SHA-256 {actual_sha256}, expected {source.sha256}")

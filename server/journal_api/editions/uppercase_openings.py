@@ -21,9 +21,7 @@ def recase_openings(verses: Mapping[VerseReference, str]) -> dict[VerseReference
 
 def _find_proper_nouns(texts: Iterable[str]) -> set[str]:
     """Return the words that the edition usually capitalizes inside a sentence."""
-    word_counts = Counter(
-        word for text in texts for word in MID_SENTENCE_WORD.findall(text)
-    )
+    word_counts = Counter(word for text in texts for word in MID_SENTENCE_WORD.findall(text))
     return {
         word
         for word, count in word_counts.items()
@@ -39,9 +37,7 @@ def _recase_opening(text: str, proper_nouns: set[str]) -> str:
         if word.isupper() and len(word) > 1:
             has_run_started = True
             prefix = text[: match.start()]
-            is_capitalized = (
-                SENTENCE_START.search(prefix) or word.capitalize() in proper_nouns
-            )
+            is_capitalized = SENTENCE_START.search(prefix) or word.capitalize() in proper_nouns
             recased_word = word.capitalize() if is_capitalized else word.lower()
             text = prefix + recased_word + text[match.end() :]
         elif has_run_started:

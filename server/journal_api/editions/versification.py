@@ -39,9 +39,7 @@ def parse_table(table: str) -> Versification:
                     raise ValueError(f"{printed_reference} is already mapped")
                 versification[printed_reference] = canonical_references
         except ValueError as error:
-            raise CorruptSourceError(
-                f"versification table line {line_number}: {error}"
-            ) from error
+            raise CorruptSourceError(f"versification table line {line_number}: {error}") from error
     return versification
 
 
@@ -75,7 +73,5 @@ def _parse_rule(rule: str) -> Versification:
     if len(printed) == 1 or len(canonical) == 1:
         return dict.fromkeys(printed, canonical)
     if len(printed) != len(canonical):
-        raise ValueError(
-            f"{len(printed)} printed verses map to {len(canonical)} canonical verses"
-        )
+        raise ValueError(f"{len(printed)} printed verses map to {len(canonical)} canonical verses")
     return {source: [target] for source, target in zip(printed, canonical, strict=True)}

@@ -22,16 +22,12 @@ PARSERS: dict[SourceFormat, Callable[..., Scripture]] = {
 }
 
 
-def parse_source(
-    source_format: SourceFormat, source_paths: Sequence[Path]
-) -> Scripture:
+def parse_source(source_format: SourceFormat, source_paths: Sequence[Path]) -> Scripture:
     file_name = source_paths[0].name
     try:
         scripture = PARSERS[source_format](*source_paths)
     except (BadZipFile, KeyError, ParseError, TypeError, ValueError) as error:
-        raise CorruptSourceError(
-            f"{file_name} is not valid {source_format}: {error!r}"
-        ) from error
+        raise CorruptSourceError(f"{file_name} is not valid {source_format}: {error!r}") from error
     if not scripture.verses:
         raise CorruptSourceError(f"{file_name} contains no verses")
     return scripture

@@ -20,14 +20,8 @@ def parse_kjv_json(verses_path: Path, layout_path: Path) -> Scripture:
         if kind == "BOOK":
             book_number += 1
         elif kind == "CHAPTER":
-            chapter_reference = ChapterReference(
-                BOOK_ID_BY_NUMBER[book_number], values[0]
-            )
-        elif (
-            kind == "TXT"
-            and previous_kind == "CHAPTER"
-            and chapter_reference != ACROSTIC_PSALM
-        ):
+            chapter_reference = ChapterReference(BOOK_ID_BY_NUMBER[book_number], values[0])
+        elif kind == "TXT" and previous_kind == "CHAPTER" and chapter_reference != ACROSTIC_PSALM:
             scripture.titles[chapter_reference] = values[0]
         elif kind == "VERSE":
             verse = int(values[0].rpartition(":")[2])

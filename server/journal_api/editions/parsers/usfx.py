@@ -23,9 +23,7 @@ def parse_usfx(source_path: Path) -> Scripture:
 
 def parse_usfx_zip(source_path: Path) -> Scripture:
     with ZipFile(source_path) as archive:
-        (member_name,) = (
-            name for name in archive.namelist() if name.endswith("_usfx.xml")
-        )
+        (member_name,) = (name for name in archive.namelist() if name.endswith("_usfx.xml"))
         with archive.open(member_name) as source_file:
             return _parse_document(source_file)
 
@@ -52,30 +50,21 @@ def _add_book(scripture: Scripture, book: Element) -> None:
             scripture.add_verse(open_verse, "")
         elif token.tag == "d":
             if VerseReference(*chapter_reference, 1) not in scripture.verses:
-                parts = (
-                    part for part in _iterate_tokens(token) if isinstance(part, str)
-                )
+                parts = (part for part in _iterate_tokens(token) if isinstance(part, str))
                 scripture.titles[chapter_reference] = "".join(parts)
         else:
             open_verse = None
             if token.tag == "c":
-                chapter_reference = chapter_reference._replace(
-                    chapter=int(token.attrib["id"])
-                )
+                chapter_reference = chapter_reference._replace(chapter=int(token.attrib["id"]))
 
 
 def _iterate_tokens(element: Element) -> Iterator[str | Element]:
     """Yield text, milestones and titles in document order, without editorial content."""
     yield element.text or ""
     for child in element:
-        if child.tag in MILESTONE_TAGS or (
-            child.tag == "d" and child.find("v") is None
-        ):
+        if child.tag in MILESTONE_TAGS or (child.tag == "d" and child.find("v") is None):
             yield child
-        elif (
-            child.tag not in EDITORIAL_TAGS
-            and child.get("sfm") not in EDITORIAL_PARAGRAPH_STYLES
-        ):
+        elif child.tag not in EDITORIAL_TAGS and child.get("sfm") not in EDITORIAL_PARAGRAPH_STYLES:
             yield from _iterate_tokens(child)
         if child.tag in BLOCK_TAGS:
             yield " "
