@@ -32,6 +32,10 @@ def create_unauthorized_error() -> ApiError:
     return ApiError("unauthorized", {"WWW-Authenticate": "Bearer"})
 
 
+def create_token_key(context: Context) -> jwt.Key:
+    return jwt.Key.from_secret(context.secret, TOKEN_ALGORITHM)
+
+
 def create_session_token(context: Context, transaction: Connection, account_id: int) -> str:
     """Store a session and return its token, which is valid for as long as the row exists."""
     session_id = str(uuid4())
@@ -40,12 +44,14 @@ def create_session_token(context: Context, transaction: Connection, account_id: 
             id=session_id, account_id=account_id, last_used_at=context.clock()
         )
     )
-    return jwt.encode({"jti": session_id}, context.secret, TOKEN_ALGORITHM)
+    return jwt.encode({"jti": session_id}, create_token_key(context), TOKEN_ALGORITHM)
 
 
 def authenticate_token(context: Context, token: str) -> AuthenticatedSession:
     try:
-        claims = jwt.decode(token, context.secret, [TOKEN_ALGORITHM], {"require": ["jti"]})
+        claims = jwt.decode(
+            token, create_token_key(context), [TOKEN_ALGORITHM], {"require": ["jti"]}
+        )
     except jwt.InvalidTokenError as error:
         raise create_unauthorized_error() from error
     session_id = claims["jti"]

@@ -42,6 +42,8 @@ LOCK_ACCOUNT = (
 UPDATE_ACCOUNT = update(account_table).where(account_table.c.id == bindparam("account_id"))
 SELECT_VERSIONS = (
     select(record_table.c.id, *(record_table.c[name] for name in RecordVersion._fields))
+    # With stale statistics the optimizer can scan the account through the sequence index.
+    .with_hint(record_table, "FORCE INDEX (PRIMARY)")
     .where(record_table.c.account_id == bindparam("account_id"))
     .where(record_table.c.id.in_(bindparam("record_ids", expanding=True)))
 )

@@ -22,7 +22,9 @@ def test_requires_a_token(client, method, path):
     assert get_error(client.request(method, path)) == UNAUTHORIZED
 
 
-@pytest.mark.parametrize(("key", "algorithm"), [("k" * 32, "HS256"), (None, "none")])
+@pytest.mark.parametrize(
+    ("key", "algorithm"), [(jwt.Key.from_secret("k" * 32, "HS256"), "HS256"), (None, "none")]
+)
 def test_refuses_a_token_without_the_servers_signature(client, phone, key, algorithm):
     claims = jwt.decode(phone.token, options={"verify_signature": False})
     device = Device(client, jwt.encode(claims, key, algorithm), phone.user_id)
