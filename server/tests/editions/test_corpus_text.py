@@ -36,13 +36,13 @@ EXPECTED_COUNTS = {
 RELEASED_CONTENT = {
     "en-kjv": (1, "fdce762b1a03"),
     "en-bbe": (1, "78fb3539af00"),
-    "en-dra": (1, "aae05b632779"),
+    "en-dra": (1, "90b4e181ee9e"),
     "ar-svd": (1, "d9da8eee2f9f"),
-    "de-luther1912": (1, "cecb5af9400e"),
+    "de-luther1912": (1, "e35cd363ce6d"),
     "de-elberfelder1905": (1, "0f136de2d777"),
     "es-rv1909": (1, "50caf5a4b8b3"),
     "fr-lsg1910": (1, "0eb094112740"),
-    "pt-blivre": (1, "a4d369109168"),
+    "pt-blivre": (1, "9e4ba388848e"),
     "hr-kok": (1, "94f54637b2e8"),
 }
 
