@@ -14,7 +14,12 @@ module.exports = {
   testEnvironment: './test/setup/environment.js',
   resolver: 'react-native-worklets/jest/resolver.js',
   testMatch: ['<rootDir>/{src,test,dev,scripts}/**/*.test.{ts,tsx}'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // The precompiled build lacks the worklet transform.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   modulePathIgnorePatterns: ['<rootDir>/server'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   setupFiles: ['react-native-gesture-handler/jestSetup'],

@@ -1,6 +1,6 @@
 import { Q } from '@nozbe/watermelondb';
 
-import { type ChapterOutline, createOutline, type Outline } from '@/domain/outline';
+import { type ChapterOutline, Outline } from '@/domain/outline';
 import type { Chapter, ChapterRef, InstalledEdition } from '@/domain/scripture';
 import { normalizeSearchLines } from '@/domain/searchText';
 
@@ -43,7 +43,7 @@ export class ScriptureRepository {
     if (cachedOutline) return cachedOutline;
     const [row] = await this.rows.fetchByIds('outlines', [packKey]);
     if (!row) throw new Error(`No outline is stored for pack_key=${packKey}`);
-    const outline = createOutline(decodeDocument<ChapterOutline[]>(row));
+    const outline = new Outline(decodeDocument<ChapterOutline[]>(row));
     this.outlinesByPackKey.set(packKey, outline);
     return outline;
   }

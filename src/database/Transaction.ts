@@ -13,6 +13,12 @@ import { encodeStoredRecord, type StoredRecord } from './recordRows';
 import { RECORD_TABLES } from './recordTables';
 import type { RowBatch } from './RowStore';
 
+interface EditOptions {
+  /** Writes the record as already deleted. */
+  isDeleted?: boolean;
+  minUpdatedAt?: number;
+}
+
 /** Collects writes that commit together. Reads do not see them until then. */
 export class Transaction {
   constructor(
@@ -21,15 +27,15 @@ export class Transaction {
     readonly now: number,
   ) {}
 
-  /** Creates or replaces a record as a local edit. `isDeleted` writes it straight to Recently deleted. */
+  /** Creates or replaces a record as a local edit. */
   async saveRecord<Type extends RecordType>(
     type: Type,
     id: string,
     content: RecordContents[Type],
-    { isDeleted = false } = {},
+    options: EditOptions = {},
   ): Promise<RecordOf<Type>> {
     const previous = await this.records.findStored(type, id);
-    return this.putLocalEdit({ ...content, type, id }, previous, isDeleted) as RecordOf<Type>;
+    return this.putLocalEdit<Type>({ ...content, type, id }, previous, options);
   }
 
   /** A soft delete. Does nothing unless the record is live. */
@@ -59,18 +65,18 @@ export class Transaction {
     const previous = await this.records.findStored(type, id);
     if (!previous || previous.record.type === 'purged') return;
     if (isDeleted === (previous.record.deletedAt === null))
-      this.putLocalEdit(previous.record, previous, isDeleted);
+      this.putLocalEdit(previous.record, previous, { isDeleted });
   }
 
-  private putLocalEdit(
+  private putLocalEdit<Type extends RecordType>(
     fields: object,
     previous: StoredRecord | undefined,
-    isDeleted: boolean,
-  ): ContentRecord {
-    const updatedAt = getNextUpdatedAt(this.now, previous?.record);
-    const record = { ...fields, updatedAt, deletedAt: isDeleted ? updatedAt : null } as ContentRecord;
+    { isDeleted = false, minUpdatedAt = this.now }: EditOptions,
+  ): RecordOf<Type> {
+    const updatedAt = getNextUpdatedAt(minUpdatedAt, previous?.record);
+    const record = { ...fields, updatedAt, deletedAt: isDeleted ? updatedAt : null } as RecordOf<Type>;
     this.putStoredRecord({
-      record,
+      record: record as ContentRecord,
       needsPush: true,
       baseSequence: previous?.baseSequence ?? 0,
       pushError: null,

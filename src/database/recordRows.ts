@@ -26,7 +26,7 @@ export function decodeRecord<Type extends RecordType>(type: Type, row: Row): Rec
   for (const { field, column, type: fieldType } of FIELD_COLUMNS[type]) {
     record[field] = fieldType === 'json' ? JSON.parse(row[column] as string) : row[column];
   }
-  return record as RecordOf<Type>;
+  return record as unknown as RecordOf<Type>;
 }
 
 export function decodeStoredRecord(type: RecordType, row: Row): StoredRecord {

@@ -13,9 +13,18 @@ export interface ChapterOutline extends ChapterRef {
 }
 
 /** An edition's structure. `chapters` and the keys of `books` are in reading order. */
-export interface Outline {
-  chapters: readonly ChapterOutline[];
-  books: ReadonlyMap<string, readonly ChapterOutline[]>;
+export class Outline {
+  readonly books: ReadonlyMap<string, readonly ChapterOutline[]>;
+
+  constructor(readonly chapters: readonly ChapterOutline[]) {
+    const books = new Map<string, ChapterOutline[]>();
+    for (const chapter of chapters) {
+      const bookChapters = books.get(chapter.bookId);
+      if (bookChapters) bookChapters.push(chapter);
+      else books.set(chapter.bookId, [chapter]);
+    }
+    this.books = books;
+  }
 }
 
 /** The Song of the Three has canonical numbers of its own, and is printed inside Daniel. */
@@ -39,16 +48,6 @@ export function createChapterOutline(chapter: Chapter): ChapterOutline {
     }
   }
   return { bookId: chapter.bookId, chapter: chapter.chapter, characterCount, spans };
-}
-
-export function createOutline(chapters: readonly ChapterOutline[]): Outline {
-  const books = new Map<string, ChapterOutline[]>();
-  for (const chapter of chapters) {
-    const bookChapters = books.get(chapter.bookId);
-    if (bookChapters) bookChapters.push(chapter);
-    else books.set(chapter.bookId, [chapter]);
-  }
-  return { chapters, books };
 }
 
 export function findChapterOutline(outline: Outline, printed: ChapterRef): ChapterOutline | undefined {

@@ -123,6 +123,8 @@ export interface PlatformServices {
   createDatabaseAdapter(options: DatabaseOptions): DatabaseAdapter;
   /** The device's preferred BCP 47 tags, best first. */
   getLanguageTags(): string[];
+  /** The device's first day of the week: 0 is Sunday, 6 is Saturday. Null when the system does not say. */
+  getFirstWeekday(): number | null;
   /** Returns the digest in lowercase hexadecimal. */
   computeSha256(bytes: Uint8Array<ArrayBuffer>): Promise<string>;
   clock: Clock;

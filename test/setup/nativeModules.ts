@@ -1,3 +1,5 @@
+import logger from '@nozbe/watermelondb/utils/common/logger';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { setUpTests } from 'react-native-reanimated';
@@ -13,6 +15,12 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+// Animations would go on updating state after a test's assertions.
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual('react-native-reanimated'),
+  __esModule: true,
+  useReducedMotion: () => true,
+}));
 // FlashList renders only the rows that fit, so it needs a measured viewport.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
@@ -24,3 +32,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 fc.configureGlobal({ seed: 20270110 });
+logger.silence();
+afterEach(() => setTimeZone('UTC'));
+// React Query's cache expiry would keep Jest's process alive for five minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});

@@ -1,0 +1,23 @@
+import type { DeviceAuthentication } from '@/platform/PlatformServices';
+
+export class FakeDeviceAuthentication implements DeviceAuthentication {
+  hasPasscode = true;
+  isAppSwitcherProtected = false;
+  promptCount = 0;
+
+  /** `respondToPrompt` returns whether the reader passes the system's prompt. */
+  constructor(public respondToPrompt: (promptMessage: string) => boolean = () => true) {}
+
+  async isAvailable(): Promise<boolean> {
+    return this.hasPasscode;
+  }
+
+  async authenticate(promptMessage: string): Promise<boolean> {
+    this.promptCount += 1;
+    return this.hasPasscode && this.respondToPrompt(promptMessage);
+  }
+
+  async setAppSwitcherProtection(isEnabled: boolean): Promise<void> {
+    this.isAppSwitcherProtected = isEnabled;
+  }
+}

@@ -1,0 +1,44 @@
+import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+
+import type { DatabaseOptions } from '@/platform/PlatformServices';
+
+export const DATABASE_NAME = 'daily-bible-journal';
+
+let currentAdapter: LokiJSAdapter | undefined;
+
+/** The tables that the app needs in order to start. */
+const STARTUP_TABLES = ['settings', 'editions', 'outlines', 'local_values'];
+
+/** Shows each screen's loading or error state while the localStorage item `readFault` has that value. */
+function injectReadFault(adapter: LokiJSAdapter): void {
+  const queryRows = adapter.unsafeQueryRaw.bind(adapter);
+  adapter.unsafeQueryRaw = (query, callback) => {
+    const fault = localStorage.getItem('readFault');
+    if (!fault || STARTUP_TABLES.includes(query.table)) queryRows(query, callback);
+    else if (fault === 'error') callback({ error: new Error(`Injected fault in table ${query.table}`) });
+  };
+}
+
+export function createBrowserAdapter(options: DatabaseOptions): LokiJSAdapter {
+  currentAdapter = new LokiJSAdapter({
+    ...options,
+    dbName: DATABASE_NAME,
+    useWebWorker: false,
+    useIncrementalIndexedDB: true,
+  });
+  injectReadFault(currentAdapter);
+  return currentAdapter;
+}
+
+/** LokiJS saves every 500 ms, so a page that is about to unload must save now. */
+export function flushBrowserDatabase(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    if (!currentAdapter) return resolve();
+    currentAdapter.unsafeExecute(
+      { loki: (loki) => loki.saveDatabase((error?: Error) => (error ? reject(error) : resolve())) },
+      (result) => {
+        if ('error' in result) reject(result.error);
+      },
+    );
+  });
+}

@@ -1,0 +1,102 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactNode, useEffect, useMemo } from 'react';
+
+import { useLayoutDirection } from '@/hooks/useLayoutDirection';
+import { usePreferences } from '@/hooks/usePreferences';
+import { useServices } from '@/hooks/useServices';
+import { useTheme } from '@/hooks/useTheme';
+import { AboutScreen } from '@/screens/AboutScreen';
+import { AccountScreen } from '@/screens/AccountScreen';
+import { BackupScreen } from '@/screens/BackupScreen';
+import { BookScreen } from '@/screens/BookScreen';
+import { CelebrationScreen } from '@/screens/CelebrationScreen';
+import { CompareScreen } from '@/screens/CompareScreen';
+import { EditionsScreen } from '@/screens/EditionsScreen';
+import { JournalCalendarScreen } from '@/screens/JournalCalendarScreen';
+import { JournalSearchScreen } from '@/screens/JournalSearchScreen';
+import { LanguageScreen } from '@/screens/LanguageScreen';
+import { NoteEditorScreen } from '@/screens/NoteEditorScreen';
+import { OnboardingScreen } from '@/screens/OnboardingScreen';
+import { PlanScreen } from '@/screens/PlanScreen';
+import { ReaderScreen } from '@/screens/ReaderScreen';
+import { RecentlyDeletedScreen } from '@/screens/RecentlyDeletedScreen';
+import { ReflectScreen } from '@/screens/ReflectScreen';
+import { ReflectionScreen } from '@/screens/ReflectionScreen';
+import { SearchScreen } from '@/screens/SearchScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
+import { SignInScreen } from '@/screens/SignInScreen';
+import { ThemeScreen } from '@/screens/ThemeScreen';
+
+import { LINKING } from './linking';
+import type { StackParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+/** A native modal would cover the toasts and the app lock, so editors are ordinary screens that slide up. */
+const EDITOR_OPTIONS = { animation: 'slide_from_bottom' } as const;
+
+export function RootNavigator(): ReactNode {
+  const { reminders } = useServices().platform;
+  const { colors, isDark } = useTheme();
+  const direction = useLayoutDirection();
+  const isOnboarded = usePreferences().activeEdition !== null;
+  const navigationRef = useNavigationContainerRef<StackParams>();
+
+  const theme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return {
+      ...baseTheme,
+      colors: { ...baseTheme.colors, background: colors.background, primary: colors.primary },
+    };
+  }, [colors, isDark]);
+
+  useEffect(
+    () =>
+      reminders.subscribeToOpen(() => {
+        if (isOnboarded && navigationRef.isReady())
+          navigationRef.navigate('Tabs', { screen: 'Today' }, { pop: true });
+      }),
+    [reminders, navigationRef, isOnboarded],
+  );
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} direction={direction} linking={LINKING}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isOnboarded ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Celebration" component={CelebrationScreen} options={{ animation: 'fade' }} />
+            <Stack.Screen name="Reflect" component={ReflectScreen} options={EDITOR_OPTIONS} />
+            <Stack.Screen name="Reflection" component={ReflectionScreen} />
+            <Stack.Screen name="JournalCalendar" component={JournalCalendarScreen} />
+            <Stack.Screen name="JournalSearch" component={JournalSearchScreen} />
+            <Stack.Screen name="NoteEditor" component={NoteEditorScreen} options={EDITOR_OPTIONS} />
+            <Stack.Screen name="Book" component={BookScreen} />
+            <Stack.Screen name="Reader" component={ReaderScreen} />
+            <Stack.Screen name="Compare" component={CompareScreen} />
+            <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="Theme" component={ThemeScreen} />
+            <Stack.Screen name="Plan" component={PlanScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Language" component={LanguageScreen} />
+            <Stack.Screen name="Editions" component={EditionsScreen} />
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="Account" component={AccountScreen} />
+            <Stack.Screen name="Backup" component={BackupScreen} />
+            <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,36 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BibleScreen } from '@/screens/BibleScreen';
+import { JournalScreen } from '@/screens/JournalScreen';
+import { LibraryScreen } from '@/screens/LibraryScreen';
+import { ProgressScreen } from '@/screens/ProgressScreen';
+import { TodayScreen } from '@/screens/TodayScreen';
+
+import type { TabParams } from './routes';
+import { createTabIcon, TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const ICONS = {
+  today: createTabIcon('sunrise'),
+  bible: createTabIcon('book-open'),
+  journal: createTabIcon('feather'),
+  library: createTabIcon('bookmark'),
+  progress: createTabIcon('bar-chart-2'),
+};
+
+export function TabNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const getOptions = (tab: keyof typeof ICONS) => ({ title: t(`app.tabs.${tab}`), tabBarIcon: ICONS[tab] });
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Today" component={TodayScreen} options={getOptions('today')} />
+      <Tab.Screen name="Bible" component={BibleScreen} options={getOptions('bible')} />
+      <Tab.Screen name="Journal" component={JournalScreen} options={getOptions('journal')} />
+      <Tab.Screen name="Library" component={LibraryScreen} options={getOptions('library')} />
+      <Tab.Screen name="Progress" component={ProgressScreen} options={getOptions('progress')} />
+    </Tab.Navigator>
+  );
+}

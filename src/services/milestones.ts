@@ -1,0 +1,48 @@
+import { whereDateBetween } from '@/database/queries';
+import { addLocalDays } from '@/domain/localDate';
+import { listReadingMilestones, listStreakMilestones, STREAK_TARGETS } from '@/domain/milestones';
+import { createKeyedId, type MilestoneId } from '@/domain/records';
+import { calculateStreaks } from '@/domain/streak';
+
+import { type ActiveEdition, getActiveEdition } from './activeEdition';
+import { getToday, type Services } from './Services';
+import { getSettings } from './settings';
+import { getReadingProgress } from './statistics';
+
+/** Returns the milestones that were not recorded before. */
+function recordMilestones({ store }: Services, reachedIds: readonly MilestoneId[]): Promise<MilestoneId[]> {
+  return store.transact(async (transaction) => {
+    const recordedIds = (await store.records.listLive('milestone')).map(({ milestoneId }) => milestoneId);
+    const newIds = reachedIds.filter((milestoneId) => !recordedIds.includes(milestoneId));
+    for (const milestoneId of newIds) {
+      const id = createKeyedId('milestone', milestoneId);
+      await transaction.saveRecord('milestone', id, { milestoneId, achievedAt: transaction.now });
+    }
+    return newIds;
+  });
+}
+
+/** Reads no further back than the longest streak milestone, so its cost does not grow with the journal. */
+export async function recordStreakMilestones(services: Services): Promise<MilestoneId[]> {
+  const today = getToday(services);
+  const isRecent = whereDateBetween(addLocalDays(today, -STREAK_TARGETS.streak_100), today);
+  const dates = (await services.store.records.listLive('reflection', isRecent)).map(
+    ({ localDate }) => localDate,
+  );
+  return recordMilestones(services, listStreakMilestones(calculateStreaks(dates, today).currentStreak));
+}
+
+export async function recordReadingMilestones(
+  services: Services,
+  active: ActiveEdition,
+): Promise<MilestoneId[]> {
+  const { readChapterKeys } = await getReadingProgress(services, active);
+  return recordMilestones(services, listReadingMilestones(readChapterKeys.size, active.outline));
+}
+
+/** For records that arrived by sync or restore, which are not celebrated. */
+export async function recordAllMilestones(services: Services): Promise<void> {
+  await recordStreakMilestones(services);
+  const active = await getActiveEdition(services, (await getSettings(services)).editionId);
+  if (active) await recordReadingMilestones(services, active);
+}

@@ -1,0 +1,88 @@
+import { findPrintedChapter, findPrintedChapters } from '@/domain/outline';
+import {
+  type Anchor,
+  findPrintedVerses,
+  type InstalledEdition,
+  type Passage,
+  toChapterKey,
+  type VerseRef,
+} from '@/domain/scripture';
+
+import type { Services } from './Services';
+
+/** Returns each canonical verse's passage in `edition`, or null where the edition lacks it. */
+export async function resolvePassages(
+  { store }: Services,
+  edition: InstalledEdition,
+  refs: readonly VerseRef[],
+): Promise<(Passage | null)[]> {
+  const outline = await store.scripture.getOutline(edition);
+  const candidatesByRef = refs.map((ref) => findPrintedChapters(outline, ref));
+  const chapters = await store.scripture.listChapters(edition, candidatesByRef.flat());
+  const chaptersByKey = new Map(chapters.map((chapter) => [toChapterKey(chapter), chapter]));
+
+  return refs.map((ref, index) => {
+    const parts = candidatesByRef[index]!.flatMap((candidate) => {
+      const chapter = chaptersByKey.get(toChapterKey(candidate));
+      return chapter ? findPrintedVerses(chapter, ref).map((verse) => ({ chapter, verse })) : [];
+    });
+    const [first] = parts;
+    if (!first) return null;
+    return {
+      bookId: first.chapter.bookId,
+      chapter: first.chapter.chapter,
+      verse: first.verse.verse,
+      lastVerse: parts.filter(({ chapter }) => chapter === first.chapter).at(-1)!.verse.verse,
+      text: parts.map(({ verse }) => verse.text).join(' '),
+      edition,
+    };
+  });
+}
+
+/** An anchored item with what a screen shows for it. */
+export interface Located<Item> {
+  item: Item;
+  /** Null for a chapter, and for a verse that no installed edition has. */
+  passage: Passage | null;
+  /** The printed numbers, or the canonical ones when no installed edition has the anchor. */
+  reference: Anchor & { lastVerse?: number };
+}
+
+async function locateInEdition<Item extends Anchor>(
+  services: Services,
+  edition: InstalledEdition,
+  items: readonly Item[],
+): Promise<Located<Item>[]> {
+  const outline = await services.store.scripture.getOutline(edition);
+  const verseItems = items.filter((item): item is Item & VerseRef => item.verse !== null);
+  const passages = await resolvePassages(services, edition, verseItems);
+  const locatedVerses = verseItems.flatMap((item, index) => {
+    const passage = passages[index];
+    return passage ? [{ item, passage, reference: passage }] : [];
+  });
+  const locatedChapters = items.flatMap((item) => {
+    const printed = item.verse === null ? findPrintedChapter(outline, item) : undefined;
+    if (!printed) return [];
+    return [
+      { item, passage: null, reference: { bookId: printed.bookId, chapter: printed.chapter, verse: null } },
+    ];
+  });
+  return [...locatedVerses, ...locatedChapters];
+}
+
+/** Finds each item in the first of `editions` that has it. The result has the order of `items`. */
+export async function locateAnchors<Item extends Anchor>(
+  services: Services,
+  editions: readonly InstalledEdition[],
+  items: readonly Item[],
+): Promise<Located<Item>[]> {
+  const locatedByItem = new Map<Item, Located<Item>>();
+  for (const edition of editions) {
+    const remainingItems = items.filter((item) => !locatedByItem.has(item));
+    if (remainingItems.length === 0) break;
+    for (const located of await locateInEdition(services, edition, remainingItems)) {
+      locatedByItem.set(located.item, located);
+    }
+  }
+  return items.map((item) => locatedByItem.get(item) ?? { item, passage: null, reference: item });
+}

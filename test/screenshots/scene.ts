@@ -1,0 +1,15 @@
+import type { Page } from '@playwright/test';
+
+export interface Scene {
+  name: string;
+  /** A deep link path, such as `/read/PSA/23`. */
+  path: string;
+  /** `fresh` is before onboarding. The default is `year`. */
+  demo?: 'fresh' | 'empty' | 'year' | 'streak99';
+  /** Installed beside the language's own edition. */
+  extraEditionIds?: string[];
+  /** Also captures the screen while the database is slow, and while it fails. */
+  hasReadStates?: boolean;
+  /** Brings the screen into its state. `t` translates a key. The next scene starts from clean data. */
+  prepare?: (page: Page, t: (key: string, values?: object) => string) => Promise<unknown>;
+}
