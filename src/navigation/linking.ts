@@ -2,7 +2,7 @@ import type { LinkingOptions } from '@react-navigation/native';
 
 import type { StackParams } from './routes';
 
-const parse = { chapter: Number, verse: Number, shouldFlash: (value: string) => value === 'true' };
+const parse = { chapter: Number, verse: Number, shouldFlash: (value: string): boolean => value === 'true' };
 
 export const LINKING: LinkingOptions<StackParams> = {
   prefixes: ['dailybiblejournal://'],

@@ -1,4 +1,3 @@
-import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import AxeBuilder from '@axe-core/playwright';
@@ -9,6 +8,15 @@ import { createI18n } from '@/i18n/createI18n';
 import { createFormatters } from '@/i18n/formatters';
 import { resolveLocale } from '@/i18n/locale';
 
+import { SCENES as account } from './scenes/account';
+import { SCENES as bible } from './scenes/bible';
+import { SCENES as device } from './scenes/device';
+import { SCENES as editions } from './scenes/editions';
+import { SCENES as journal } from './scenes/journal';
+import { SCENES as reader } from './scenes/reader';
+import { SCENES as search } from './scenes/search';
+
+const SCENES_BY_AREA = { account, bible, device, editions, journal, reader, search };
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };
 const VARIANTS = {
@@ -20,7 +28,6 @@ const VARIANTS = {
   tablet: { language: 'en', theme: 'light', viewport: { width: 820, height: 1180 } },
   largeText: { language: 'en', theme: 'light', viewport: PHONE, fontScale: 2 },
 };
-const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const SETTLE_TIME_MS = 700;
 const scenePattern = new RegExp(process.env.SCENE ?? '');
@@ -82,14 +89,13 @@ for (const [variantName, variant] of Object.entries(VARIANTS)) {
       colorScheme: variant.theme === 'dark' ? 'dark' : 'light',
     });
 
-    for (const fileName of readdirSync(SCENE_DIRECTORY)) {
-      test(path.parse(fileName).name, async ({ page }) => {
+    for (const [area, scenes] of Object.entries(SCENES_BY_AREA)) {
+      test(area, async ({ page }) => {
         const { t } = createI18n(createFormatters(resolveLocale(variant.language, [], null)));
-        const { SCENES } = await import(path.join(SCENE_DIRECTORY, fileName));
         let loadedDemoUrl;
         page.on('pageerror', (error) => expect.soft(error).toBeUndefined());
 
-        for (const scene of SCENES.filter(({ name }) => scenePattern.test(name))) {
+        for (const scene of scenes.filter(({ name }) => scenePattern.test(name))) {
           if (getDemoUrl(scene, variant) !== loadedDemoUrl) {
             loadedDemoUrl = getDemoUrl(scene, variant);
             await page.goto(loadedDemoUrl, { waitUntil: 'commit' });
