@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from functools import lru_cache
 from uuid import uuid4
 
 import jwt
@@ -32,8 +33,8 @@ def create_unauthorized_error() -> ApiError:
     return ApiError("unauthorized", {"WWW-Authenticate": "Bearer"})
 
 
-def create_token_key(context: Context) -> jwt.Key:
-    return jwt.Key.from_secret(context.secret, TOKEN_ALGORITHM)
+def create_token_key(secret: str) -> jwt.Key:
+    return jwt.Key.from_secret(secret, TOKEN_ALGORITHM)
 
 
 def create_session_token(context: Context, transaction: Connection, account_id: int) -> str:
@@ -44,17 +45,24 @@ def create_session_token(context: Context, transaction: Connection, account_id: 
             id=session_id, account_id=account_id, last_used_at=context.clock()
         )
     )
-    return jwt.encode({"jti": session_id}, create_token_key(context), TOKEN_ALGORITHM)
+    return jwt.encode({"jti": session_id}, create_token_key(context.secret), TOKEN_ALGORITHM)
 
 
-def authenticate_token(context: Context, token: str) -> AuthenticatedSession:
+# A token carries no expiry, so a signature that was valid once stays valid.
+@lru_cache(maxsize=4096)
+def decode_session_id(secret: str, token: str) -> str:
+    """Verify the signature of token. Only the database knows whether its session still exists."""
     try:
         claims = jwt.decode(
-            token, create_token_key(context), [TOKEN_ALGORITHM], {"require": ["jti"]}
+            token, create_token_key(secret), [TOKEN_ALGORITHM], {"require": ["jti"]}
         )
     except jwt.InvalidTokenError as error:
         raise create_unauthorized_error() from error
-    session_id = claims["jti"]
+    return str(claims["jti"])
+
+
+def load_session(context: Context, session_id: str) -> AuthenticatedSession:
+    """Return the session and record its use, or raise unauthorized if it was revoked."""
     now = context.clock()
     with context.database.connect() as connection:
         row = connection.execute(SELECT_SESSION, {"session_id": session_id}).first()

@@ -11,7 +11,7 @@ from pydantic import ValidationError
 from sqlmodel import col, select
 
 from journal_api.auth.models import Account, AccountSession
-from journal_api.auth.sessions import AuthenticatedSession, authenticate_token
+from journal_api.auth.sessions import AuthenticatedSession, decode_session_id, load_session
 from journal_api.context import Context
 from journal_api.database import OUTAGE_ERRORS, Database, describe_outage
 from journal_api.errors import ApiError
@@ -96,7 +96,8 @@ async def authenticate_socket(
         if message["type"] == "websocket.disconnect":
             raise WebSocketDisconnect(message["code"])
         request = LiveRequest.model_validate_json(message.get("text") or "")
-        return await run_in_threadpool(authenticate_token, context, request.token)
+        session_id = decode_session_id(context.secret, request.token)
+        return await run_in_threadpool(load_session, context, session_id)
     except TimeoutError:
         return CloseCode.TIMEOUT
     except ValidationError:

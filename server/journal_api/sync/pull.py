@@ -2,7 +2,9 @@ from typing import NamedTuple
 
 from sqlalchemy import bindparam, select
 
-from journal_api.database import Database, get_table
+from journal_api.auth.sessions import load_session
+from journal_api.context import Context
+from journal_api.database import get_table
 from journal_api.sync.models import SyncRecord
 from journal_api.sync.payload import render_stored_record
 
@@ -28,9 +30,13 @@ class Page(NamedTuple):
     has_more: bool
 
 
-def load_page(database: Database, account_id: int, since: int) -> Page:
-    with database.connect() as connection:
-        rows = connection.execute(SELECT_PAGE, {"account_id": account_id, "since": since}).all()
+def load_page(context: Context, session_id: str, since: int) -> Page:
+    session = load_session(context, session_id)
+    if since >= session.account_sequence:
+        return Page([], next_cursor=since, has_more=False)
+    with context.database.connect() as connection:
+        parameters = {"account_id": session.account_id, "since": since}
+        rows = connection.execute(SELECT_PAGE, parameters).all()
     rendered_records = []
     character_count = 0
     next_cursor = since

@@ -4,7 +4,7 @@ from typing import NamedTuple
 from sqlalchemy import Connection, bindparam, select, update
 from sqlalchemy.dialects.mysql import insert
 
-from journal_api.auth.models import Account
+from journal_api.auth.models import Account, AccountSession
 from journal_api.auth.sessions import create_unauthorized_error
 from journal_api.context import Context
 from journal_api.database import get_table
@@ -32,11 +32,18 @@ class RecordVersion(NamedTuple):
 
 
 account_table = get_table(Account)
+session_table = get_table(AccountSession)
 record_table = get_table(SyncRecord)
 
+# A join would also lock the session, in the opposite order to an account deletion.
+SESSION_ACCOUNT_ID = (
+    select(session_table.c.account_id)
+    .where(session_table.c.id == bindparam("session_id"))
+    .scalar_subquery()
+)
 LOCK_ACCOUNT = (
-    select(account_table.c.sequence, account_table.c.record_count)
-    .where(account_table.c.id == bindparam("account_id"))
+    select(account_table.c.id, account_table.c.sequence, account_table.c.record_count)
+    .where(account_table.c.id == SESSION_ACCOUNT_ID)
     .with_for_update()
 )
 UPDATE_ACCOUNT = update(account_table).where(account_table.c.id == bindparam("account_id"))
@@ -117,17 +124,17 @@ def save_changes(
 
 
 def store_records(
-    context: Context, account_id: int, device_id: str, raw_records: Sequence[object]
+    context: Context, session_id: str, device_id: str, raw_records: Sequence[object]
 ) -> list[PushResult]:
     validated = [validate_record(raw_record) for raw_record in raw_records]
     record_ids = [record.id for record in validated if not isinstance(record, InvalidResult)]
     with context.database.begin() as transaction:
         # Holding this lock until the commit makes sequences visible in order, so that a
         # concurrent pull can never advance its cursor past an uncommitted row.
-        account = transaction.execute(LOCK_ACCOUNT, {"account_id": account_id}).first()
+        account = transaction.execute(LOCK_ACCOUNT, {"session_id": session_id}).first()
         if account is None:
             raise create_unauthorized_error()
-        versions = load_versions(transaction, account_id, record_ids)
+        versions = load_versions(transaction, account.id, record_ids)
         batch = PushBatch(versions, account.sequence, device_id, context.clock())
         results: list[PushResult] = [
             record if isinstance(record, InvalidResult) else batch.apply_record(record)
@@ -137,5 +144,5 @@ def store_records(
         if record_count > MAX_ACCOUNT_RECORDS:
             raise ApiError("account_full")
         if batch.changes:
-            save_changes(transaction, account_id, batch, record_count)
+            save_changes(transaction, account.id, batch, record_count)
     return results

@@ -3,12 +3,12 @@ from typing import Annotated
 from fastapi import APIRouter, Query, Response, WebSocket
 from fastapi.concurrency import run_in_threadpool
 
-from journal_api.auth.dependencies import CurrentSession
+from journal_api.auth.dependencies import ClaimedSessionId
 from journal_api.context import CurrentContext
 from journal_api.errors import describe_errors
 from journal_api.sync.fields import MAX_SAFE_INTEGER
 from journal_api.sync.live import serve_socket
-from journal_api.sync.pull import Page, load_page, render_page
+from journal_api.sync.pull import load_page, render_page
 from journal_api.sync.push import store_records
 from journal_api.sync.schemas import PullResponse, PushRequest, PushResponse
 
@@ -20,26 +20,24 @@ router = APIRouter(
 
 
 @router.get("/pull", response_model=PullResponse)
-async def pull_records(
+def pull_records(
     context: CurrentContext,
-    session: CurrentSession,
+    session_id: ClaimedSessionId,
     since: Annotated[int, Query(ge=0, le=MAX_SAFE_INTEGER)] = 0,
 ) -> Response:
     """Return the next page of records whose sequence is greater than `since`, in order."""
-    if since >= session.account_sequence:
-        page = Page([], next_cursor=since, has_more=False)
-    else:
-        page = await run_in_threadpool(load_page, context.database, session.account_id, since)
+    page = load_page(context, session_id, since)
     return Response(render_page(page), media_type="application/json")
 
 
 @router.post("/push", responses=describe_errors("account_full", "payload_too_large"))
 async def push_records(
-    body: PushRequest, context: CurrentContext, session: CurrentSession
+    body: PushRequest, context: CurrentContext, session_id: ClaimedSessionId
 ) -> PushResponse:
     """Store changed records. Each record is accepted, stale or invalid on its own."""
+    # A synchronous route would switch threads a second time to validate its response.
     results = await run_in_threadpool(
-        store_records, context, session.account_id, body.device_id, body.records
+        store_records, context, session_id, body.device_id, body.records
     )
     return PushResponse(results=results)
 

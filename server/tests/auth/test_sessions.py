@@ -42,6 +42,11 @@ def test_sign_out_revokes_only_its_own_token(phone, tablet):
     assert tablet.send_pull().status_code == 200
 
 
+def test_refuses_a_push_after_sign_out(phone):
+    phone.request("DELETE", "/auth/session")
+    assert get_error(phone.send_push(create_note())) == UNAUTHORIZED
+
+
 def test_keeps_an_active_session_for_years(context, clock, phone):
     for _ in range(3):
         clock.advance(364 * DAY_MS)

@@ -1,5 +1,8 @@
 from concurrent.futures import ThreadPoolExecutor
 
+from sqlmodel import select
+
+from journal_api.auth.models import Account
 from tests.factories import create_note, create_notes
 from tests.support import Device, get_ids
 
@@ -33,3 +36,13 @@ def test_accepts_one_of_several_concurrent_edits(client, phone):
 
     with ThreadPoolExecutor(8) as executor:
         assert sorted(executor.map(push_edit, range(8))) == ["accepted"] + ["stale"] * 7
+
+
+def test_a_blocked_push_does_not_block_another_account(database, phone, other_account_device):
+    with ThreadPoolExecutor(1) as executor:
+        with database.begin() as transaction:
+            transaction.execute(select(Account).filter_by(user_id=phone.user_id).with_for_update())
+            blocked_push = executor.submit(phone.push, create_note())
+            [result] = other_account_device.push(create_note())
+            assert (result["status"], blocked_push.done()) == ("accepted", False)
+        assert blocked_push.result()[0]["status"] == "accepted"
