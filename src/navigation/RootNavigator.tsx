@@ -41,6 +41,8 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 /** A native modal would cover the toasts and the app lock, so editors are ordinary screens that slide up. */
 const EDITOR_OPTIONS = { animation: 'slide_from_bottom' } as const;
+/** iOS 26 goes back on a swipe from anywhere, which would take the swipe to the previous chapter. */
+const READER_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function RootNavigator(): ReactNode {
   const { reminders } = useServices().platform;
@@ -79,7 +81,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="JournalSearch" component={JournalSearchScreen} />
             <Stack.Screen name="NoteEditor" component={NoteEditorScreen} options={EDITOR_OPTIONS} />
             <Stack.Screen name="Book" component={BookScreen} />
-            <Stack.Screen name="Reader" component={ReaderScreen} />
+            <Stack.Screen name="Reader" component={ReaderScreen} options={READER_OPTIONS} />
             <Stack.Screen name="Compare" component={CompareScreen} />
             <Stack.Screen name="Search" component={SearchScreen} />
             <Stack.Screen name="Theme" component={ThemeScreen} />
