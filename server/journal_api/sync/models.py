@@ -1,5 +1,5 @@
 from sqlalchemy import BigInteger, Index
-from sqlalchemy.dialects.mysql import MEDIUMTEXT
+from sqlalchemy.dialects.mysql import MEDIUMBLOB
 from sqlmodel import Field, SQLModel
 
 from journal_api.database import TABLE_OPTIONS
@@ -18,5 +18,6 @@ class SyncRecord(SQLModel, table=True):
     updated_at: int = Field(sa_type=BigInteger)
     # Set while the record is deleted and still has content.
     purge_at: int | None = Field(default=None, index=True, sa_type=BigInteger)
-    # JSON text. MySQL's JSON type rewrites its input, and a push compares payloads as strings.
-    payload: str = Field(sa_type=MEDIUMTEXT)
+    # UTF-8 JSON. MySQL's JSON type rewrites its input, and a push compares payloads bytewise.
+    # PyMySQL also escapes bytes much faster than text.
+    payload: bytes = Field(sa_type=MEDIUMBLOB)

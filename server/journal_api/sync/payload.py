@@ -1,4 +1,4 @@
-"""Conversions between wire records and the JSON text in sync_record.payload."""
+"""Conversions between wire records and the JSON in sync_record.payload."""
 
 import json
 
@@ -38,20 +38,20 @@ def validate_record(raw_record: object) -> PushedRecord | InvalidResult:
         )
 
 
-def serialize_payload(record: PushedRecord) -> str:
+def serialize_payload(record: PushedRecord) -> bytes:
     """Serialize record in a fixed field order, so that equal records have equal payloads."""
-    return record.model_dump_json(by_alias=True, exclude={"base_sequence"})
+    return record.model_dump_json(by_alias=True, exclude={"base_sequence"}).encode()
 
 
-def render_stored_record(payload: str, sequence: int, device_id: str) -> str:
+def render_stored_record(payload: bytes, sequence: int, device_id: str) -> bytes:
     """Return the JSON of a StoredRecord without parsing payload, which the push validated.
 
     The pattern of DeviceId admits no character that needs escaping.
     """
-    return f'{payload[:-1]},"sequence":{sequence},"deviceId":"{device_id}"}}'
+    return b'%b,"sequence":%d,"deviceId":"%b"}' % (payload[:-1], sequence, device_id.encode())
 
 
-def create_purged_payload(payload: str) -> str:
+def create_purged_payload(payload: bytes) -> bytes:
     record = json.loads(payload)
     purged = PurgedFields.model_validate(
         {
@@ -62,4 +62,4 @@ def create_purged_payload(payload: str) -> str:
             "deletedAt": record["deletedAt"],
         }
     )
-    return purged.model_dump_json(by_alias=True)
+    return purged.model_dump_json(by_alias=True).encode()

@@ -9,7 +9,7 @@ from journal_api.sync.models import SyncRecord
 from journal_api.sync.payload import render_stored_record
 
 MAX_PAGE_RECORDS = 500
-MAX_PAGE_CHARACTERS = 1_000_000
+MAX_PAGE_BYTES = 1024 * 1024
 
 record_table = get_table(SyncRecord)
 
@@ -25,7 +25,7 @@ SELECT_PAGE = (
 
 
 class Page(NamedTuple):
-    rendered_records: list[str]
+    rendered_records: list[bytes]
     next_cursor: int
     has_more: bool
 
@@ -38,19 +38,19 @@ def load_page(context: Context, session_id: str, since: int) -> Page:
         parameters = {"account_id": session.account_id, "since": since}
         rows = connection.execute(SELECT_PAGE, parameters).all()
     rendered_records = []
-    character_count = 0
+    byte_count = 0
     next_cursor = since
     for payload, sequence, device_id in rows[:MAX_PAGE_RECORDS]:
         rendered_records.append(render_stored_record(payload, sequence, device_id))
         next_cursor = sequence
-        character_count += len(payload)
-        if character_count >= MAX_PAGE_CHARACTERS:
+        byte_count += len(payload)
+        if byte_count >= MAX_PAGE_BYTES:
             break
     return Page(rendered_records, next_cursor, has_more=len(rows) > len(rendered_records))
 
 
-def render_page(page: Page) -> str:
+def render_page(page: Page) -> bytes:
     """Return the JSON of a PullResponse."""
-    records = ",".join(page.rendered_records)
-    has_more = "true" if page.has_more else "false"
-    return f'{{"records":[{records}],"nextCursor":{page.next_cursor},"hasMore":{has_more}}}'
+    records = b",".join(page.rendered_records)
+    has_more = b"true" if page.has_more else b"false"
+    return b'{"records":[%b],"nextCursor":%d,"hasMore":%b}' % (records, page.next_cursor, has_more)

@@ -28,7 +28,7 @@ class RecordVersion(NamedTuple):
     device_id: str
     updated_at: int
     purge_at: int | None
-    payload: str
+    payload: bytes
 
 
 account_table = get_table(Account)
