@@ -8,7 +8,10 @@ import type { Located } from '@/services/passages';
 import { getEditionsKey, useActiveEdition } from './usePreferences';
 import { type PagedList, usePagedStoreQuery } from './useStoreQuery';
 
-export function useSavedVerses(type: 'favorite' | 'highlight', color?: HighlightColor): PagedList<SavedVerse> {
+export function useSavedVerses(
+  type: 'favorite' | 'highlight',
+  color?: HighlightColor,
+): PagedList<SavedVerse> {
   const active = useActiveEdition();
   return usePagedStoreQuery<SavedVerse, CreationCursor>(
     ['savedVerses', type, color, getEditionsKey(active)],

@@ -37,7 +37,9 @@ function getCanonicalAnchor(record: ActivityRecord): Anchor {
 
 /** Returns the first chapter of the active edition that `read` covers. */
 function findReadChapter({ edition, outline }: ActiveEdition, read: ChapterRead): Anchor | undefined {
-  const printed = outline.books.get(read.bookId)?.find((chapter) => isReadOfChapter(read, edition.id, chapter));
+  const printed = outline.books
+    .get(read.bookId)
+    ?.find((chapter) => isReadOfChapter(read, edition.id, chapter));
   return printed && { bookId: printed.bookId, chapter: printed.chapter, verse: null };
 }
 
@@ -75,7 +77,10 @@ export async function listActivityDays(
   entries.sort((first, second) => second.timestamp - first.timestamp);
   const dates = [...new Set(entries.map(({ localDate }) => localDate))].sort().reverse();
   return {
-    items: dates.map((date) => ({ localDate: date, entries: entries.filter((entry) => entry.localDate === date) })),
+    items: dates.map((date) => ({
+      localDate: date,
+      entries: entries.filter((entry) => entry.localDate === date),
+    })),
     nextCursor: firstDate ?? null,
   };
 }

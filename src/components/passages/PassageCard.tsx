@@ -11,10 +11,14 @@ import type { Located } from '@/services/passages';
 
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { TextPreview } from '../journal/TextPreview';
 import { Pill } from '../Pill';
 import { ProseText } from '../ProseText';
 import type { DeleteActionProps } from '../SwipeToDelete';
 import { Touchable } from '../Touchable';
+
+const QUOTE_LINE_COUNT = 2;
+const NOTE_LINE_COUNT = 4;
 
 interface PassageCardProps extends Pick<Located<unknown>, 'reference' | 'passage'>, DeleteActionProps {
   /** Without it the card is not a control. */
@@ -22,6 +26,8 @@ interface PassageCardProps extends Pick<Located<unknown>, 'reference' | 'passage
   tint?: HighlightColor;
   /** Short text opposite the reference, such as a date. */
   caption?: string;
+  /** The reader's note, which then takes precedence over the verse. A chapter note has no verse. */
+  note?: string;
   /** A row of controls below the text. */
   actions?: ReactNode;
   /** Replaces the passage's text with inline content, such as the text with marked matches. */
@@ -35,6 +41,7 @@ export function PassageCard({
   onPress,
   tint,
   caption,
+  note,
   actions,
   children,
   ...actionProps
@@ -45,7 +52,8 @@ export function PassageCard({
   const referenceLabel = useFormatters().formatReference(reference);
   const otherEdition = passage && passage.edition.id !== edition.id ? passage.edition : undefined;
   const colorName = tint && t(`app.colors.${tint}`);
-  const text = passage?.text ?? t('app.verseUnavailable');
+  const isUnavailable = !passage && reference.verse !== null;
+  const text = isUnavailable ? t('app.verseUnavailable') : passage?.text;
 
   const content = (
     <>
@@ -61,15 +69,29 @@ export function PassageCard({
           ))}
         </View>
       </View>
-      {passage ? (
+      {passage && note === undefined && (
         <View style={tint && [styles.tinted, { backgroundColor: colors.highlight[tint] }]}>
           <ProseText direction={passage.edition.direction}>{children ?? text}</ProseText>
         </View>
-      ) : (
+      )}
+      {passage && note !== undefined && (
+        <View style={[styles.tinted, { backgroundColor: colors.fill }]}>
+          <ProseText
+            direction={passage.edition.direction}
+            variant="preview"
+            color="textMuted"
+            numberOfLines={QUOTE_LINE_COUNT}
+          >
+            {text}
+          </ProseText>
+        </View>
+      )}
+      {isUnavailable && (
         <AppText variant="bodySmall" color="textMuted">
           {text}
         </AppText>
       )}
+      {note !== undefined && <TextPreview text={note} lineCount={NOTE_LINE_COUNT} color="text" />}
     </>
   );
   const contentStyle = [styles.content, actions ? styles.contentAboveActions : null];
@@ -79,7 +101,9 @@ export function PassageCard({
       {onPress ? (
         <Touchable
           {...actionProps}
-          label={[referenceLabel, otherEdition?.name, colorName, caption, text].filter(Boolean).join(', ')}
+          label={[referenceLabel, otherEdition?.name, colorName, caption, note ?? text]
+            .filter(Boolean)
+            .join(', ')}
           onPress={onPress}
           style={contentStyle}
         >

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../EmptyState';
+
+export const LIBRARY_SEGMENTS = ['favorites', 'highlights', 'notes', 'activity'] as const;
+export type LibrarySegment = (typeof LIBRARY_SEGMENTS)[number];
+
+export function LibraryEmptyState({ segment }: { segment: LibrarySegment }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      title={t(`search.library.empty.${segment}.title`)}
+      message={t(`search.library.empty.${segment}.message`)}
+      action={{
+        label: t('search.library.openBible'),
+        icon: 'book-open',
+        onPress: () => navigation.navigate('Tabs', { screen: 'Bible', params: { segment: 'books' } }),
+      }}
+    />
+  );
+}
