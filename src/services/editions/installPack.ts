@@ -1,41 +1,49 @@
 import JSZip from 'jszip';
 
 import { type ChapterOutline, createChapterOutline } from '@/domain/outline';
-import type { Chapter, InstalledEdition } from '@/domain/scripture';
 
 import type { Services } from '../Services';
+import { classifyErrors, DownloadError, throwIfAborted } from './DownloadError';
+import { readBook, readManifest } from './packFormat';
 
-type Manifest = Omit<InstalledEdition, 'sizeBytes' | 'sha256'> & { books: { id: string }[] };
+interface InstallOptions {
+  /** The edition that the pack must hold. */
+  expectedId?: string;
+  signal?: AbortSignal;
+  /** Receives a fraction from 0 to 1. */
+  onProgress?: (progress: number) => void;
+}
 
-async function readJson<Value>(archive: JSZip, path: string): Promise<Value> {
-  const file = archive.file(path);
-  if (!file) throw new Error(`The pack has no file ${path}`);
-  return JSON.parse(await file.async('string')) as Value;
+/** Lets touches and rendering run, which a resolved promise would not. */
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 /** Installs a pack. The edition, or its new version, becomes visible only when all of it is stored. */
-export async function installPack({ store }: Services, bytes: Uint8Array, sha256: string): Promise<void> {
-  const archive = await JSZip.loadAsync(bytes);
-  const { books, id, name, abbreviation, language, direction, license, attribution, version } =
-    await readJson<Manifest>(archive, 'manifest.json');
-  const edition = {
-    id,
-    name,
-    abbreviation,
-    language,
-    direction,
-    license,
-    attribution,
-    version,
-    sha256,
-    sizeBytes: bytes.length,
-  };
-  const outlines: ChapterOutline[] = [];
-  for (const book of books) {
-    const content = await readJson<{ chapters: Omit<Chapter, 'bookId'>[] }>(archive, `books/${book.id}.json`);
-    const chapters = content.chapters.map((chapter) => ({ ...chapter, bookId: book.id }));
-    await store.scripture.stageChapters(edition, chapters);
-    outlines.push(...chapters.map(createChapterOutline));
+export async function installPack(
+  { store }: Services,
+  bytes: Uint8Array,
+  sha256: string,
+  { expectedId, signal, onProgress }: InstallOptions = {},
+): Promise<void> {
+  const archive = await classifyErrors('corrupt', () => JSZip.loadAsync(bytes));
+  const { books, ...metadata } = await readManifest(archive);
+  if (expectedId !== undefined && metadata.id !== expectedId) {
+    throw new DownloadError('corrupt', `The pack has id=${metadata.id}, expected ${expectedId}`);
   }
-  await store.scripture.publishEdition(edition, outlines);
+  const edition = { ...metadata, sha256, sizeBytes: bytes.length };
+  const outlines: ChapterOutline[] = [];
+  for (const [index, book] of books.entries()) {
+    const chapters = await readBook(archive, book);
+    throwIfAborted(signal);
+    outlines.push(...chapters.map(createChapterOutline));
+    // The timer runs while the database thread writes, so yielding adds no time of its own.
+    await Promise.all([
+      classifyErrors('storage', () => store.scripture.stageChapters(edition, chapters)),
+      yieldToEventLoop(),
+    ]);
+    onProgress?.((index + 1) / books.length);
+  }
+  throwIfAborted(signal);
+  await classifyErrors('storage', () => store.scripture.publishEdition(edition, outlines));
 }

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/design';
+import type { CatalogEdition } from '@/domain/editions';
+import { LANGUAGE_NAMES } from '@/domain/language';
+import type { InstalledEdition } from '@/domain/scripture';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { Download } from '@/services/editions/EditionDownloader';
+
+import { Pill } from '../Pill';
+import { Row, type RowProps } from '../Row';
+import { DownloadStatus, useDownloadDescription } from './DownloadStatus';
+
+const MAX_TILE_TEXT_LENGTH = 4;
+
+export type ListedEdition = InstalledEdition & Partial<Pick<CatalogEdition, 'testaments'>>;
+
+interface EditionRowProps extends Pick<RowProps, 'onPress' | 'role' | 'isChecked' | 'trailing'> {
+  edition: ListedEdition;
+  download?: Download;
+  /** A short status, such as "In use". */
+  badge?: string;
+}
+
+export function EditionRow({ edition, download, badge, ...rowProps }: EditionRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatMegabytes } = useFormatters();
+  const describeDownload = useDownloadDescription();
+  const { name, abbreviation, language, sizeBytes, testaments } = edition;
+  const summary = t('editions.summary', {
+    size: t('app.megabytes', { size: formatMegabytes(sizeBytes) }),
+    language: LANGUAGE_NAMES[language],
+  });
+  const coverage = testaments && !testaments.includes('OT') ? t('editions.newTestamentOnly') : undefined;
+  const labelParts = [name, summary, coverage, badge, download && describeDownload(download)];
+
+  return (
+    <Row
+      {...rowProps}
+      title={name}
+      subtitle={summary}
+      tileText={abbreviation.length <= MAX_TILE_TEXT_LENGTH ? abbreviation : language.toUpperCase()}
+      tone={rowProps.isChecked ? 'solid' : 'primary'}
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+    >
+      {(coverage ?? badge ?? download) && (
+        <View style={styles.details}>
+          {coverage && <Pill label={coverage} tone="accent" />}
+          {badge && <Pill label={badge} />}
+          {download && <DownloadStatus download={download} />}
+        </View>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ details: { gap: SPACING.xs } });

@@ -1,0 +1,31 @@
+import * as v from 'valibot';
+
+import { defineLocalValue } from '@/database/documents';
+import type { CatalogEdition } from '@/domain/editions';
+
+import type { Services } from '../Services';
+import { DownloadError } from './DownloadError';
+import { EDITION_METADATA } from './editionMetadata';
+import { sendRequest } from './sendRequest';
+
+/** Null until the first response. */
+export const CACHED_CATALOG = defineLocalValue<CatalogEdition[] | null>('editionCatalog', null);
+
+const CATALOG_EDITION_SCHEMA = v.object({
+  ...EDITION_METADATA,
+  testaments: v.array(v.picklist(['OT', 'NT'])),
+  sizeBytes: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  sha256: v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/)),
+});
+
+/** Fetches and caches the catalog. It omits entries that this app cannot use, such as a newer language's. */
+export async function fetchCatalog({ api, store }: Services, signal: AbortSignal): Promise<CatalogEdition[]> {
+  const { data, response } = await sendRequest(signal, (signal) => api.GET('/editions', { signal }));
+  if (!Array.isArray(data)) {
+    throw new DownloadError('server', `GET /editions returned no list, with status ${response.status}`);
+  }
+  const catalog = data.filter((entry): entry is CatalogEdition => v.is(CATALOG_EDITION_SCHEMA, entry));
+  // Without its cache the catalog is still usable, and an install reports a full disk itself.
+  await store.putDocument(CACHED_CATALOG, catalog).catch(console.warn);
+  return catalog;
+}

@@ -1,0 +1,16 @@
+import * as v from 'valibot';
+
+import { LANGUAGES } from '@/domain/language';
+
+/** The fields that a catalog entry and a pack manifest share. */
+export const EDITION_METADATA = {
+  // The id becomes part of a file name and of row ids.
+  id: v.pipe(v.string(), v.regex(/^[a-z0-9-]+$/)),
+  name: v.string(),
+  abbreviation: v.string(),
+  language: v.picklist(LANGUAGES),
+  direction: v.picklist(['ltr', 'rtl']),
+  license: v.string(),
+  attribution: v.string(),
+  version: v.pipe(v.number(), v.integer()),
+};
