@@ -3,7 +3,11 @@ import { getMissingEdition, type MissingEdition } from '@/services/editions/edit
 import { useStoreQuery } from './useStoreQuery';
 
 export function useMissingEdition(): MissingEdition | null {
-  const { data } = useStoreQuery(['missingEdition'], ['settings', 'editions', 'local_values'], getMissingEdition);
+  const { data } = useStoreQuery(
+    ['missingEdition'],
+    ['settings', 'editions', 'local_values'],
+    getMissingEdition,
+  );
   return data ?? null;
 }
 

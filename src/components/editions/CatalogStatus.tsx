@@ -15,7 +15,9 @@ export function CatalogStatus({ catalog: { editions, failure, refresh } }: { cat
   const retryAction = { label: t('common.retry'), onPress: refresh };
   // The catalog refreshes by itself when the connection returns.
   if (failure) {
-    return <DownloadFailureBanner failure={failure} action={failure === 'server' ? retryAction : undefined} />;
+    return (
+      <DownloadFailureBanner failure={failure} action={failure === 'server' ? retryAction : undefined} />
+    );
   }
   if (!editions) return <SkeletonList rowCount={SKELETON_ROW_COUNT} />;
   return editions.length === 0 ? <Banner message={t('editions.emptyCatalog')} action={retryAction} /> : null;

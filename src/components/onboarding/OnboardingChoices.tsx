@@ -33,7 +33,9 @@ export function OnboardingChoices({ catalog, edition }: OnboardingChoicesProps):
   const closeSheet = (): void => setOpenSheet(null);
   const options = sortByLanguage(catalog.editions ?? [], uiLanguage);
   const editionTitle = t('editions.edition');
-  const placeholder = t(catalog.failure || catalog.editions ? 'editions.onboarding.noEdition' : 'common.loading');
+  const placeholder = t(
+    catalog.failure || catalog.editions ? 'editions.onboarding.noEdition' : 'common.loading',
+  );
 
   function chooseLanguage(language: Language): void {
     closeSheet();

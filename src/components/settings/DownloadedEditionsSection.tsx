@@ -47,7 +47,11 @@ export function DownloadedEditionsSection(): ReactNode {
         edition.id === activeEdition.id ? (
           <EditionRow key={edition.id} edition={edition} badge={t('editions.inUse')} />
         ) : (
-          <EditionRow key={edition.id} edition={edition} trailing={<DeleteEditionButton edition={edition} />} />
+          <EditionRow
+            key={edition.id}
+            edition={edition}
+            trailing={<DeleteEditionButton edition={edition} />}
+          />
         ),
       )}
     </RowGroup>

@@ -1,11 +1,5 @@
 export type DownloadFailure =
-  | 'offline'
-  | 'server'
-  | 'unavailable'
-  | 'corrupt'
-  | 'unsupportedFormat'
-  | 'storage'
-  | 'interrupted';
+  'offline' | 'server' | 'unavailable' | 'corrupt' | 'unsupportedFormat' | 'storage' | 'interrupted';
 
 export class DownloadError extends Error {
   constructor(

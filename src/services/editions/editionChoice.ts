@@ -75,7 +75,8 @@ export async function deleteEdition(
 ): Promise<void> {
   const { store } = services;
   const active = await getActiveEdition(services, (await getSettings(services)).editionId);
-  if (active?.edition.id === editionId) throw new Error(`Edition ${editionId} is active and cannot be deleted`);
+  if (active?.edition.id === editionId)
+    throw new Error(`Edition ${editionId} is active and cannot be deleted`);
   await store.scripture.unpublishEdition(editionId);
   // This stops an update that would install the edition again, and frees its text.
   void downloader.cancel(editionId);
