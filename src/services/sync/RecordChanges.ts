@@ -45,9 +45,13 @@ export class RecordChanges {
     }
   }
 
+  /** True for a version that the row already derives from, such as the device's own acknowledged push. */
+  isApplied({ record, sequence }: RemoteVersion): boolean {
+    return (this.rowsById.get(record.id)?.baseSequence ?? 0) >= sequence;
+  }
+
   applyRemoteVersion(remote: RemoteVersion): void {
     const local = this.rowsById.get(remote.record.id);
-    if (local?.baseSequence === remote.sequence) return;
     const { record, needsPush, losingText } = local?.needsPush
       ? mergeRecords({ ...local, deviceId: this.deviceId }, remote, toLocalDate(this.transaction.now))
       : { record: remote.record, needsPush: false, losingText: null };

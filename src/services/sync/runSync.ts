@@ -77,7 +77,7 @@ class SyncRun {
       const versions = page.records.map(toRemoteVersion).filter(hasKnownType);
       await this.applyResponse(async (changes) => {
         await changes.loadRows(versions.map(({ record }) => toRecordKey(record)));
-        versions.forEach((version) => changes.applyRemoteVersion(version));
+        for (const version of versions) if (!changes.isApplied(version)) changes.applyRemoteVersion(version);
         return page.nextCursor;
       });
       if (!page.hasMore) return;
