@@ -1,4 +1,4 @@
-import type { DeviceAuthentication } from '@/platform/PlatformServices';
+import type { AuthenticationPrompt, DeviceAuthentication } from '@/platform/PlatformServices';
 
 export class FakeDeviceAuthentication implements DeviceAuthentication {
   hasPasscode = true;
@@ -6,15 +6,17 @@ export class FakeDeviceAuthentication implements DeviceAuthentication {
   promptCount = 0;
 
   /** `respondToPrompt` returns whether the reader passes the system's prompt. */
-  constructor(public respondToPrompt: (promptMessage: string) => boolean = () => true) {}
+  constructor(
+    public respondToPrompt: (prompt: AuthenticationPrompt) => boolean | Promise<boolean> = () => true,
+  ) {}
 
   async isAvailable(): Promise<boolean> {
     return this.hasPasscode;
   }
 
-  async authenticate(promptMessage: string): Promise<boolean> {
+  async authenticate(prompt: AuthenticationPrompt): Promise<boolean> {
     this.promptCount += 1;
-    return this.hasPasscode && this.respondToPrompt(promptMessage);
+    return this.hasPasscode && this.respondToPrompt(prompt);
   }
 
   async setAppSwitcherProtection(isEnabled: boolean): Promise<void> {

@@ -44,7 +44,7 @@ export const browserServices: PlatformServices = {
   getFirstWeekday: () => null,
   computeSha256,
   clock: { now: () => Date.now() },
-  deviceAuthentication: new FakeDeviceAuthentication((promptMessage) => window.confirm(promptMessage)),
+  deviceAuthentication: new FakeDeviceAuthentication(({ message }) => window.confirm(message)),
   files: createFileStorage({ keys: () => keys<string>(), get, set, delete: del }),
   layoutDirection: {
     current: localStorage.getItem(DIRECTION_KEY) === 'rtl' ? 'rtl' : 'ltr',

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/design';
+import { useIsAppLocked } from '@/hooks/useAppLock';
 import { createStyleHook } from '@/hooks/useTheme';
 
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
@@ -18,9 +19,11 @@ export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // A native modal is drawn above every view, the lock screen included.
+  const isAppLocked = useIsAppLocked();
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && !isAppLocked}
       aria-label={panelProps.title}
       transparent
       statusBarTranslucent

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import type { Appearance } from '@/domain/appearance';
 import type { Settings } from '@/domain/records';
 import { type ActiveEdition, getActiveEdition, LAST_READY_EDITION_ID } from '@/services/activeEdition';
+import { IS_APP_LOCK_ENABLED } from '@/services/appLock';
 import type { Services } from '@/services/Services';
 import { APPEARANCE, getSettings } from '@/services/settings';
 
@@ -13,6 +14,7 @@ import { useStoreQuery } from './useStoreQuery';
 interface Preferences {
   settings: Settings;
   appearance: Appearance;
+  isAppLockEnabled: boolean;
   /** Null during onboarding. */
   activeEdition: ActiveEdition | null;
 }
@@ -21,11 +23,13 @@ const [PreferencesContext, usePreferences] = createRequiredContext<Preferences>(
 export { usePreferences };
 
 async function loadPreferences(services: Services): Promise<Preferences> {
-  const [settings, appearance] = await Promise.all([
+  const [settings, appearance, isAppLockEnabled] = await Promise.all([
     getSettings(services),
     services.store.getDocument(APPEARANCE),
+    services.store.getDocument(IS_APP_LOCK_ENABLED),
   ]);
-  return { settings, appearance, activeEdition: await getActiveEdition(services, settings.editionId) };
+  const activeEdition = await getActiveEdition(services, settings.editionId);
+  return { settings, appearance, isAppLockEnabled, activeEdition };
 }
 
 /** Renders nothing, behind the splash screen, until the preferences are read. */

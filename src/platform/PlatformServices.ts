@@ -96,10 +96,16 @@ export interface Network {
   subscribeToConnection(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
+export interface AuthenticationPrompt {
+  message: string;
+  cancelLabel: string;
+}
+
 export interface DeviceAuthentication {
   /** False when the device has neither a passcode nor biometrics. */
   isAvailable(): Promise<boolean>;
-  authenticate(promptMessage: string): Promise<boolean>;
+  /** Resolves to false when the reader cancels or fails, and when the device has no passcode. */
+  authenticate(prompt: AuthenticationPrompt): Promise<boolean>;
   setAppSwitcherProtection(isEnabled: boolean): Promise<void>;
 }
 

@@ -5,9 +5,8 @@ import { Platform, Pressable, StyleSheet, Text } from 'react-native';
 
 import { BORDER_WIDTH, OPACITY, RADIUS, SIZE, SPACING } from '@/constants/design';
 import { FONT_FAMILY } from '@/constants/fonts';
+import { toReferenceDate } from '@/domain/timeOfDay';
 import type { TimePickerProps } from '@/platform/PlatformServices';
-
-import { parseTimeOfDay } from './timeOfDay';
 
 /** iOS has a compact control of its own. Android has only a dialog, so a button opens it. */
 export function TimePicker({
@@ -19,11 +18,9 @@ export function TimePicker({
   accentColor,
   onChange,
 }: TimePickerProps): ReactElement {
-  const { hour, minute } = parseTimeOfDay(time);
   const pickerProps = {
     mode: 'time' as const,
-    // A fixed date without a daylight-saving transition, on which every local time exists.
-    value: new Date(2020, 0, 15, hour, minute),
+    value: toReferenceDate(time),
     onValueChange: (_event: unknown, date: Date) => onChange(format(date, 'HH:mm')),
   };
 

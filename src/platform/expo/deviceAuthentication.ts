@@ -9,7 +9,8 @@ const MAXIMUM_BLUR_INTENSITY = 1;
 export const deviceAuthentication: DeviceAuthentication = {
   isAvailable: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
 
-  authenticate: async (promptMessage) => (await authenticateAsync({ promptMessage })).success,
+  authenticate: async ({ message, cancelLabel }) =>
+    (await authenticateAsync({ promptMessage: message, cancelLabel })).success,
 
   setAppSwitcherProtection(isEnabled) {
     if (Platform.OS === 'ios') {

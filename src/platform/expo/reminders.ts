@@ -1,9 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
+import { parseTimeOfDay } from '@/domain/timeOfDay';
 import type { ReminderPermission, Reminders } from '@/platform/PlatformServices';
-
-import { parseTimeOfDay } from './timeOfDay';
 
 /** Both systems replace a scheduled notification that has the same identifier, so at most one exists. */
 const NOTIFICATION_ID = 'daily-reflection';

@@ -1,0 +1,116 @@
+import { Q } from '@nozbe/watermelondb';
+
+import type { StoredRecord } from '@/database/recordRows';
+import { RECORD_TYPES } from '@/database/recordTables';
+import type { Transaction } from '@/database/Transaction';
+import { type Backup, BackupError, MAX_BACKUP_BYTES, parseBackup } from '@/domain/backupFile';
+import type { ContentRecord, RecordType, SyncRecord } from '@/domain/records';
+import { planRestoreChange, type RestoreAction, type RestoreChange } from '@/domain/restore';
+import { describeTextVersion, getRecordText, type TextRecord } from '@/domain/text';
+import type { PickedFile } from '@/platform/PlatformServices';
+
+import { recordAllMilestones } from '../milestones';
+import type { Services } from '../Services';
+
+const BATCH_SIZE = 500;
+
+interface RecordBatch {
+  type: RecordType;
+  records: ContentRecord[];
+}
+
+/** The number of records of each type that each action applies to. */
+export type RestoreSummary = Record<RestoreAction, Partial<Record<RecordType, number>>>;
+
+interface RestoreOptions {
+  shouldUndelete: boolean;
+  /** `fraction` runs from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+export async function readBackup(file: PickedFile): Promise<Backup> {
+  if (file.sizeBytes > MAX_BACKUP_BYTES) throw new BackupError({ cause: 'tooLarge' });
+  return parseBackup(await file.readBytes());
+}
+
+/** Text versions come first, so that `keepReplacedText` sees those of the backup. */
+function* iterateBatches(backup: Backup): Generator<RecordBatch> {
+  for (const type of new Set<RecordType>(['textVersion', ...RECORD_TYPES])) {
+    const records = backup.records.filter((record) => record.type === type);
+    for (let start = 0; start < records.length; start += BATCH_SIZE) {
+      yield { type, records: records.slice(start, start + BATCH_SIZE) };
+    }
+  }
+}
+
+async function planBatch(
+  { store, platform }: Services,
+  { type, records }: RecordBatch,
+): Promise<(RestoreChange & { local: StoredRecord | undefined })[]> {
+  const stored = await store.records.listStored(type, Q.where('id', Q.oneOf(records.map(({ id }) => id))));
+  const storedById = new Map(stored.map((local) => [local.record.id, local]));
+  const now = platform.clock.now();
+  return records.flatMap((record) => {
+    const local = storedById.get(record.id);
+    const change = planRestoreChange(record, local?.record, now);
+    return change ? { ...change, local } : [];
+  });
+}
+
+export async function summarizeRestore(services: Services, backup: Backup): Promise<RestoreSummary> {
+  const summary: RestoreSummary = { add: {}, update: {}, remove: {}, addDeleted: {}, undelete: {} };
+  for (const batch of iterateBatches(backup)) {
+    for (const { action } of await planBatch(services, batch)) {
+      summary[action][batch.type] = (summary[action][batch.type] ?? 0) + 1;
+    }
+  }
+  return summary;
+}
+
+function isTextRecord(record: SyncRecord): record is TextRecord {
+  return record.type === 'reflection' || record.type === 'note';
+}
+
+/** Moves text that the backup replaces to Recently deleted. */
+async function keepReplacedText(
+  { store }: Services,
+  transaction: Transaction,
+  replaced: SyncRecord,
+  replacement: ContentRecord,
+): Promise<void> {
+  if (!isTextRecord(replaced) || !isTextRecord(replacement)) return;
+  if (getRecordText(replaced) === getRecordText(replacement)) return;
+  const { id, content } = describeTextVersion(replaced);
+  if (await store.records.findLive('textVersion', id)) return;
+  await transaction.saveRecord('textVersion', id, content, { isDeleted: true });
+}
+
+/**
+ * Merges `backup` into the device's records. Each batch is compared and committed in one transaction, so an
+ * interrupted restore is completed by running it again.
+ */
+export async function restoreBackup(
+  services: Services,
+  backup: Backup,
+  { shouldUndelete, onProgress }: RestoreOptions,
+): Promise<void> {
+  let restoredCount = 0;
+  for (const batch of iterateBatches(backup)) {
+    await services.store.transact(async (transaction) => {
+      for (const { action, record, local } of await planBatch(services, batch)) {
+        if (action === 'undelete' && !shouldUndelete) continue;
+        if (local) await keepReplacedText(services, transaction, local.record, record);
+        transaction.putStoredRecord({
+          record,
+          needsPush: true,
+          baseSequence: local?.baseSequence ?? 0,
+          pushError: null,
+          deleteReceivedAt: record.deletedAt === null ? null : transaction.now,
+        });
+      }
+    });
+    restoredCount += batch.records.length;
+    onProgress?.(restoredCount / backup.records.length);
+  }
+  await recordAllMilestones(services);
+}
