@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -13,6 +13,7 @@ import { SkeletonList } from './Skeleton';
 
 /** A restored or new first item must come into view, not stay above it. */
 const POSITION_MAINTENANCE = { disabled: true };
+const KEYBOARD_PROPS = { keyboardDismissMode: 'on-drag', keyboardShouldPersistTaps: 'handled' } as const;
 
 interface PagedCardListProps<Item> {
   list: PagedList<Item>;
@@ -22,6 +23,8 @@ interface PagedCardListProps<Item> {
   /** Scrolls with the items, and is also shown above `emptyState`. */
   header?: ReactElement;
   emptyState: ReactNode;
+  /** The list returns to its top when this changes. */
+  scrollResetKey?: string;
 }
 
 /** A list of cards that loads by page, with its loading, error and empty states. */
@@ -32,18 +35,19 @@ export function PagedCardList<Item>({
   renderItem,
   header,
   emptyState,
+  scrollResetKey,
 }: PagedCardListProps<Item>): ReactNode {
   const { t } = useTranslation();
-  const scrollProps = {
-    keyboardDismissMode: 'on-drag',
-    keyboardShouldPersistTaps: 'handled',
-    automaticallyAdjustKeyboardInsets: true,
-  } as const;
+  const listRef = useRef<FlashListRef<Item>>(null);
   const contentStyle = { ...useListContentStyle(), paddingTop: SPACING.sm };
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   if (!items?.length) {
     return (
-      <ScrollView {...scrollProps} tabIndex={0} contentContainerStyle={[contentStyle, styles.state]}>
+      <ScrollView {...KEYBOARD_PROPS} tabIndex={0} contentContainerStyle={[contentStyle, styles.state]}>
         {items && header}
         {isError ? <ErrorState onRetry={retry} /> : items ? emptyState : <SkeletonList />}
       </ScrollView>
@@ -51,7 +55,8 @@ export function PagedCardList<Item>({
   }
   return (
     <FlashList
-      {...scrollProps}
+      {...KEYBOARD_PROPS}
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       getItemType={getItemType}

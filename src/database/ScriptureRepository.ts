@@ -6,7 +6,7 @@ import { normalizeSearchLines } from '@/domain/searchText';
 
 import { decodeDocument, encodeDocument } from './documents';
 import type { Row, RowStore } from './RowStore';
-import { CHAPTER_TABLE } from './schema';
+import { CHAPTER_SEARCH_TABLE, CHAPTER_TABLE } from './schema';
 
 type PackIdentity = Pick<InstalledEdition, 'id' | 'sha256'>;
 
@@ -18,7 +18,7 @@ export function getPackKey({ id, sha256 }: PackIdentity): string {
   return `${id}-${sha256.slice(0, PACK_KEY_HASH_LENGTH)}`;
 }
 
-function getChapterId(edition: PackIdentity, { bookId, chapter }: ChapterRef): string {
+export function getChapterId(edition: PackIdentity, { bookId, chapter }: ChapterRef): string {
   return `${getPackKey(edition)}-${bookId}-${chapter}`;
 }
 
@@ -58,13 +58,16 @@ export class ScriptureRepository {
   stageChapters(edition: PackIdentity, chapters: readonly Chapter[]): Promise<void> {
     return this.rows.write((batch) => {
       for (const chapter of chapters) {
+        const keys = { id: getChapterId(edition, chapter), pack_key: getPackKey(edition) };
         batch.put(CHAPTER_TABLE, {
-          id: getChapterId(edition, chapter),
-          pack_key: getPackKey(edition),
+          ...keys,
           book_id: chapter.bookId,
           chapter: chapter.chapter,
-          search_text: normalizeSearchLines(chapter.verses.map(({ text }) => text)),
           content: JSON.stringify(chapter),
+        });
+        batch.put(CHAPTER_SEARCH_TABLE, {
+          ...keys,
+          search_text: normalizeSearchLines(chapter.verses.map(({ text }) => text)),
         });
       }
     });
@@ -85,9 +88,11 @@ export class ScriptureRepository {
   /** Frees the text of replaced, removed and half-installed packs. It must not run during an install. */
   async deleteUnpublishedPacks(): Promise<void> {
     const isUnpublished = Q.notIn((await this.listEditions()).map(getPackKey));
-    const chapterIds = await this.rows.fetchIds(CHAPTER_TABLE, Q.where('pack_key', isUnpublished));
-    for (let start = 0; start < chapterIds.length; start += DELETE_BATCH_SIZE) {
-      await this.deleteRows(CHAPTER_TABLE, chapterIds.slice(start, start + DELETE_BATCH_SIZE));
+    for (const table of [CHAPTER_TABLE, CHAPTER_SEARCH_TABLE]) {
+      const ids = await this.rows.fetchIds(table, Q.where('pack_key', isUnpublished));
+      for (let start = 0; start < ids.length; start += DELETE_BATCH_SIZE) {
+        await this.deleteRows(table, ids.slice(start, start + DELETE_BATCH_SIZE));
+      }
     }
     await this.deleteRows('outlines', await this.rows.fetchIds('outlines', Q.where('id', isUnpublished)));
   }

@@ -42,6 +42,8 @@ export const DOCUMENT_TABLES = ['local_values', 'drafts', 'editions', 'outlines'
 export type DocumentTable = (typeof DOCUMENT_TABLES)[number];
 
 export const CHAPTER_TABLE = 'chapters';
+/** Has the ids of `chapters`. It is a separate table because a query returns every column of its rows. */
+export const CHAPTER_SEARCH_TABLE = 'chapter_search_texts';
 
 export const schema = appSchema({
   version: 1,
@@ -54,9 +56,14 @@ export const schema = appSchema({
         { name: 'pack_key', type: 'string', isIndexed: true },
         { name: 'book_id', type: 'string' },
         { name: 'chapter', type: 'number' },
-        // Before `content`, so that a search does not read past the larger column.
-        { name: 'search_text', type: 'string' },
         { name: 'content', type: 'string' },
+      ],
+    }),
+    tableSchema({
+      name: CHAPTER_SEARCH_TABLE,
+      columns: [
+        { name: 'pack_key', type: 'string', isIndexed: true },
+        { name: 'search_text', type: 'string' },
       ],
     }),
   ],

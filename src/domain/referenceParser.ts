@@ -1,5 +1,6 @@
 // bible-passage-reference-parser covers these languages, but its parser and seven grammars are about 550 KB
 // of source. This parser reuses the names in books.json, so every name that the app displays can be typed.
+import { MAX_QUERY_LENGTH } from '@/constants/limits';
 import { BOOKS, type Book } from '@/domain/books';
 import type { Language } from '@/domain/language';
 import { normalizeSearchText } from '@/domain/searchText';
@@ -8,7 +9,6 @@ export type ParsedReference = { bookId: string; chapter: number; verse?: number 
 
 type BookAlias = { book: Book; spelling: string; key: string };
 
-const MAX_INPUT_LENGTH = 200;
 const MIN_PREFIX_LENGTH = 2;
 /** The length of Psalm 119, the longest chapter. */
 const MAX_VERSE = 176;
@@ -88,7 +88,7 @@ function createReference(book: Book, chapter: number, verse?: number): ParsedRef
  * The numbers are returned as typed: the caller checks that its edition has the chapter and verse.
  */
 export function parseReference(input: string, language: Language): ParsedReference | null {
-  if (input.length > MAX_INPUT_LENGTH) return null;
+  if (input.length > MAX_QUERY_LENGTH) return null;
   const [, name, chapter, verse] = REFERENCE.exec(normalizeSearchText(input.replace(RANGE_END, '$1'))) ?? [];
   if (!name) return null;
   const book = resolveBook(name, input, language);

@@ -53,3 +53,32 @@ export function normalizeSearchText(text: string): string {
 export function normalizeSearchLines(lines: string[]): string {
   return normalizeMultilineText(lines.join('\n'));
 }
+
+/** UTF-16 offsets; `end` is excluded. */
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+export interface SearchWord extends TextRange {
+  normalizedText: string;
+}
+
+/** Returns the words that `normalizeSearchText` gives, each with its range in `text`. */
+export function splitSearchWords(text: string): SearchWord[] {
+  // The mask keeps every offset. SEPARATORS expects text in lower case and without ignored characters.
+  const mask = text
+    .replace(IGNORED_CHARACTERS, (characters) => 'x'.repeat(characters.length))
+    .replace(/[A-Z]/g, 'x')
+    .replace(SEPARATORS, ' ');
+  const ranges = Array.from(mask.matchAll(/[^ \n]+/g), ({ index, 0: word }) => ({
+    start: index,
+    end: index + word.length,
+  }));
+  const normalizedWords = normalizeSearchLines(ranges.map(({ start, end }) => text.slice(start, end))).split(
+    '\n',
+  );
+  return ranges
+    .map((range, index) => ({ ...range, normalizedText: normalizedWords[index]! }))
+    .filter(({ normalizedText }) => normalizedText !== '');
+}

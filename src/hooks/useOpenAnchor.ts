@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 
 import type { Anchor } from '@/domain/scripture';
 import type { TextRecord } from '@/domain/text';
@@ -6,13 +7,16 @@ import type { TextRecord } from '@/domain/text';
 /** Returns a function that opens the Reader at an anchor, whose numbers are printed ones if it has an `editionId`. */
 export function useOpenAnchor(): (anchor: Anchor & { editionId?: string }) => void {
   const navigation = useNavigation();
-  return ({ bookId, chapter, verse, editionId }) =>
-    navigation.navigate('Reader', {
-      bookId,
-      chapter,
-      ...(editionId !== undefined && { editionId }),
-      ...(verse !== null && { verse, shouldFlash: true }),
-    });
+  return useCallback(
+    ({ bookId, chapter, verse, editionId }) =>
+      navigation.navigate('Reader', {
+        bookId,
+        chapter,
+        ...(editionId !== undefined && { editionId }),
+        ...(verse !== null && { verse, shouldFlash: true }),
+      }),
+    [navigation],
+  );
 }
 
 /** Returns a function that opens a reflection, or a note in its editor. */

@@ -1,0 +1,26 @@
+import { MATCH_RANKS, rankText, type SearchQuery } from '@/domain/searchQuery';
+
+const BATCH_SIZE = 500;
+/** One frame. After that long, the scan lets pending keystrokes run. */
+const MAX_BLOCKING_TIME_MS = 16;
+
+/** Returns the matching `entries`, best rank first and otherwise in their order. An aborted scan returns none. */
+export async function findMatches<Entry extends { paddedText: string }>(
+  entries: readonly Entry[],
+  query: SearchQuery,
+  signal?: AbortSignal,
+): Promise<Entry[]> {
+  const entriesByRank = Array.from({ length: MATCH_RANKS.none }, (): Entry[] => []);
+  let resumeTime = performance.now();
+  for (let start = 0; start < entries.length; start += BATCH_SIZE) {
+    if (performance.now() - resumeTime > MAX_BLOCKING_TIME_MS) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      resumeTime = performance.now();
+    }
+    if (signal?.aborted) return [];
+    for (const entry of entries.slice(start, start + BATCH_SIZE)) {
+      entriesByRank[rankText(entry.paddedText, query)]?.push(entry);
+    }
+  }
+  return entriesByRank.flat();
+}

@@ -1,0 +1,243 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { parseSearchQuery } from '@/domain/searchQuery';
+import { installPack } from '@/services/editions/installPack';
+import { findMatches } from '@/services/search/findMatches';
+import { addRecentSearch, RECENT_SEARCHES } from '@/services/search/recentSearches';
+import { findReferenceJump } from '@/services/search/scriptureSearch';
+import { updateSettings } from '@/services/settings';
+
+import { addNote, addReflection, deleteRecord } from '../factories';
+import { launchApp, press, relaunchApp } from '../launchApp';
+import { createPack } from '../packs';
+import { createDevice } from '../testDevice';
+
+async function typeSearch(text) {
+  fireEvent.changeText(await screen.findByRole('searchbox'), text);
+}
+
+async function searchOn(device, text, path = 'search') {
+  await launchApp(device, path);
+  await typeSearch(text);
+}
+
+async function listResultReferences() {
+  const cards = await screen.findAllByRole('button', { name: /^[^,]+ \d+:\d+, / });
+  return cards.map((card) => card.props.accessibilityLabel.split(',')[0]);
+}
+
+/** `textsByVerseKey` has one verse per book. */
+async function createDeviceWithVerses(metadata, textsByVerseKey) {
+  const books = Object.entries(textsByVerseKey).map(([verseKey, text]) => {
+    const [bookId, chapter, verse] = verseKey.split(/[ :]/);
+    return [bookId, [{ chapter: Number(chapter), verses: [{ verse: Number(verse), text }] }]];
+  });
+  const { bytes, entry } = await createPack(metadata, Object.fromEntries(books));
+  const device = await createDevice({ editionIds: [] });
+  await installPack(device.services, bytes, entry.sha256);
+  await updateSettings(device.services, { editionId: metadata.id });
+  return device;
+}
+
+const createPortugueseDevice = () =>
+  createDeviceWithVerses(
+    { id: 'pt-blivre', name: 'Bíblia Livre', abbreviation: 'BLIVRE', language: 'pt' },
+    {
+      'GEN 15:21': 'E os amorreus, e os cananeus.',
+      'PSA 23:1': 'O SENHOR é meu pastor, nada me faltará.',
+      'PRO 3:5': 'Confia no SENHOR com todo o teu coração.',
+      '1JN 4:8': 'Porque Deus é amor.',
+    },
+  );
+
+describe('scripture search', () => {
+  it.each([
+    ['coraçao', ['Proverbs 3:5']],
+    ['senhor pastor', ['Psalm 23:1']],
+    ['amor', ['1 John 4:8', 'Genesis 15:21']],
+  ])('finds and ranks "%s" in Portuguese', async (text, expected) => {
+    await searchOn(await createPortugueseDevice(), text);
+
+    expect(await listResultReferences()).toEqual(expected);
+  });
+
+  it('marks the vocalized text of an unvocalized search', async () => {
+    const metadata = {
+      id: 'ar-svd',
+      name: 'فان دايك',
+      abbreviation: 'فان دايك',
+      language: 'ar',
+      direction: 'rtl',
+    };
+    const device = await createDeviceWithVerses(metadata, { 'ROM 15:33': 'إِلَهُ ٱلسَّلَامِ مَعَكُمْ أَجْمَعِينَ.' });
+
+    await searchOn(device, 'اله السلام');
+
+    expect(
+      await screen.findByText('إِلَهُ ٱلسَّلَامِ'.normalize('NFC'), { normalizer: (text) => text.normalize('NFC') }),
+    ).toHaveStyle({ textDecorationLine: 'underline' });
+  });
+
+  it('counts every match, and reads only the chapters of its pages', async () => {
+    const device = await createDevice();
+    const { ScriptureRepository } = jest.requireActual('@/database/ScriptureRepository');
+    const listChapters = jest.spyOn(ScriptureRepository.prototype, 'listChapters');
+
+    await searchOn(device, 'lord');
+
+    expect(await screen.findByText(/^6,\d{3} verses$/)).toBeOnTheScreen();
+    expect(listChapters.mock.calls.flatMap(([, chapters]) => chapters).length).toBeLessThan(100);
+    listChapters.mockRestore();
+  });
+
+  it('filters by testament', async () => {
+    await searchOn(await createPortugueseDevice(), 'amor');
+
+    await press('Old Testament', 'radio');
+
+    await screen.findByText('1 verse');
+    expect(await listResultReferences()).toEqual(['Genesis 15:21']);
+  });
+
+  it('filters by book', async () => {
+    await searchOn(await createPortugueseDevice(), 'senhor');
+    await press('Book…', 'radio');
+
+    await press('Proverbs', 'radio');
+
+    await screen.findByText('1 verse');
+    expect(await listResultReferences()).toEqual(['Proverbs 3:5']);
+  });
+
+  it('offers all books when the filter leaves nothing', async () => {
+    await searchOn(await createPortugueseDevice(), 'pastor');
+    await press('New Testament', 'radio');
+
+    await press('Search all books');
+
+    expect(await listResultReferences()).toEqual(['Psalm 23:1']);
+  });
+
+  it('finds nothing for a wildcard character', async () => {
+    await searchOn(await createPortugueseDevice(), '%');
+
+    expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
+  });
+
+  it('refuses a search over 200 characters', async () => {
+    await searchOn(await createPortugueseDevice(), 'a'.repeat(201));
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/200 characters/);
+  });
+
+  it('repeats a recent search after a restart', async () => {
+    const device = await createPortugueseDevice();
+    await searchOn(device, 'pastor');
+    fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+    await waitFor(async () =>
+      expect(await device.services.store.getDocument(RECENT_SEARCHES)).toHaveLength(1),
+    );
+    await relaunchApp(device, 'search');
+
+    await press('pastor');
+
+    expect(await listResultReferences()).toEqual(['Psalm 23:1']);
+  });
+
+  it('clears the recent searches', async () => {
+    const device = await createPortugueseDevice();
+    await addRecentSearch(device.services, 'pastor');
+    await launchApp(device, 'search');
+
+    await press('Clear recent searches');
+
+    expect(await screen.findByText('Find a word or a passage')).toBeOnTheScreen();
+  });
+
+  it('lists a repeated search once, first', async () => {
+    const { services } = await createPortugueseDevice();
+
+    for (const search of ['hope', 'peace', ' Hope ']) await addRecentSearch(services, search);
+
+    expect(await services.store.getDocument(RECENT_SEARCHES)).toEqual(['Hope', 'peace']);
+  });
+
+  it('stops an aborted scan', async () => {
+    const controller = new AbortController();
+    controller.abort();
+
+    expect(
+      await findMatches([{ paddedText: ' hope ' }], parseSearchQuery('hope'), controller.signal),
+    ).toEqual([]);
+  });
+});
+
+describe('a typed reference', () => {
+  async function findJump(editionId, input, language = 'en') {
+    const device = await createDevice({ editionIds: [editionId] });
+    return findReferenceJump(device.services, (await device.getActiveEdition()).edition, input, language);
+  }
+
+  it('is offered with its verse', async () => {
+    await searchOn(await createDevice(), 'jn 3:16');
+
+    expect(await screen.findByRole('button', { name: 'Go to John 3:16' })).toHaveTextContent(/God so loved/);
+  });
+
+  it('offers the chapter when the verse does not exist', async () => {
+    await searchOn(await createDevice(), 'jn 3:99');
+
+    expect(await screen.findByRole('button', { name: /^Go to John 3, .*no verse 99/ })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['jn 3:16', 'JHN'],
+    ['jn 15', 'JHN'],
+    ['jn 3:5', 'JON'],
+  ])('reads "%s" in Portuguese as the book that has it, %s', async (input, bookId) => {
+    expect(await findJump('en-kjv', input, 'pt')).toMatchObject({ bookId });
+  });
+
+  it("uses the edition's printed numbers", async () => {
+    expect((await findJump('en-dra', 'ps 22:1')).passage.text).toMatch(/my shepherd/);
+  });
+
+  it('is not offered when the edition lacks the book', async () => {
+    expect(await findJump('hr-kok', 'Genesis 1')).toBeNull();
+  });
+});
+
+describe('journal search', () => {
+  async function createDeviceWithWriting() {
+    const device = await createDevice();
+    await addReflection(device, '2027-03-01', { answer: 'A quiet café in the morning.' });
+    await addReflection(device, '2027-03-02', { answer: 'Nothing to add.' });
+    const note = await addNote(device, { text: 'Morning prayer,\nthen the CAFE.' });
+    return { device, note };
+  }
+
+  it('finds reflections and notes by words in any order', async () => {
+    await searchOn((await createDeviceWithWriting()).device, 'morning cafe', 'journal/search');
+
+    expect(await screen.findByText('2 entries')).toBeOnTheScreen();
+    expect(screen.getByText('café')).toHaveStyle({ textDecorationLine: 'underline' });
+  });
+
+  it('filters by type', async () => {
+    await searchOn((await createDeviceWithWriting()).device, 'cafe', 'journal/search');
+
+    await press('Notes', 'radio');
+
+    await screen.findByText('1 entry');
+    expect(screen.getByRole('button', { name: /Morning prayer/ })).toBeOnTheScreen();
+  });
+
+  it('omits deleted writing', async () => {
+    const { device, note } = await createDeviceWithWriting();
+    await deleteRecord(device, note);
+
+    await searchOn(device, 'prayer', 'journal/search');
+
+    expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
+  });
+});
