@@ -29,6 +29,11 @@ if (location.pathname === '/preview') {
 } else {
   // Hides inactive tabs, as a phone does by default.
   enableScreens();
+  // A phone's text fields grow with their text and have no focus ring.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content } textarea, input { outline: none }</style>',
+  );
   document.documentElement.dir = direction;
   window.addEventListener('pagehide', () => void flushBrowserDatabase());
   registerRootComponent(PreviewApp);
