@@ -1,5 +1,6 @@
 import { Q } from '@nozbe/watermelondb';
 
+import { addLocalDays, toLocalDate } from '@/domain/localDate';
 import { findReadChapters } from '@/domain/readChapters';
 import {
   createSchedule,
@@ -13,6 +14,9 @@ import { createKeyedId, type PlanId } from '@/domain/records';
 import type { ActiveEdition } from './activeEdition';
 import { getToday, type Services } from './Services';
 
+/** The greatest difference between the dates of one instant in two time zones. */
+const MAX_TIME_ZONE_DAY_OFFSET = 2;
+
 /** Returns the started plans that the edition can serve, most recently started first. */
 export async function listStartedPlans(
   { store }: Services,
@@ -23,7 +27,9 @@ export async function listStartedPlans(
   );
   const oldest = records.at(-1);
   if (!oldest) return [];
-  const reads = await store.records.listLive('chapterRead', Q.where('read_at', Q.gte(oldest.startedAt)));
+  // `local_date` is indexed and `read_at` is not.
+  const firstDate = addLocalDays(toLocalDate(oldest.startedAt), -MAX_TIME_ZONE_DAY_OFFSET);
+  const reads = await store.records.listLive('chapterRead', Q.where('local_date', Q.gte(firstDate)));
   return records.map((record) => {
     const planReads = reads.filter(({ readAt }) => readAt >= record.startedAt);
     return {

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/design';
+import type { ChapterCounts } from '@/domain/bookProgress';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { AppText } from '../AppText';
+import { ProgressRing } from '../ProgressRing';
+
+interface ProgressSummaryProps {
+  counts: ChapterCounts;
+  title: string;
+  subtitle: string;
+}
+
+/** The ring and two lines that head a book or a plan. */
+export function ProgressSummary({ counts, title, subtitle }: ProgressSummaryProps): ReactNode {
+  const { formatPercent } = useFormatters();
+  const progress = counts.readCount / counts.chapterCount;
+  return (
+    <View style={styles.row}>
+      <ProgressRing
+        progress={progress}
+        // 100% is never shown while a chapter is unread.
+        text={formatPercent(Math.min(progress * 100, 99), 0)}
+        icon={progress === 1 ? 'check' : undefined}
+      />
+      <View style={styles.text}>
+        <AppText variant="subheading">{title}</AppText>
+        <AppText variant="bodySmall" color="textMuted">
+          {subtitle}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  text: { flex: 1 },
+});

@@ -1,0 +1,128 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { BORDER_WIDTH, RADIUS, SIZE, SPACING } from '@/constants/design';
+import { countRemaining, type MilestoneInputs } from '@/domain/milestoneDistance';
+import { CHAPTER_TARGET, STREAK_TARGETS } from '@/domain/milestones';
+import { type Milestone, MILESTONE_IDS, type MilestoneId } from '@/domain/records';
+import { useFormatters } from '@/hooks/useFormatters';
+import { createStyleHook } from '@/hooks/useTheme';
+
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { ProgressCard } from './ProgressCard';
+
+function Medal({ milestoneId, isReached }: { milestoneId: MilestoneId; isReached: boolean }): ReactNode {
+  const { formatNumber } = useFormatters();
+  const styles = useStyles();
+  const color = isReached ? 'accent' : 'textMuted';
+  return (
+    <View style={[styles.medal, isReached && styles.reachedMedal]}>
+      {milestoneId === 'chapters_100' || milestoneId === 'bible_complete' ? (
+        <Icon name={milestoneId === 'chapters_100' ? 'book-open' : 'flag'} color={color} />
+      ) : (
+        <AppText variant="subheading" color={color} allowFontScaling={false}>
+          {formatNumber(STREAK_TARGETS[milestoneId])}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+interface MilestoneItemProps {
+  milestoneId: MilestoneId;
+  achievedAt: number | undefined;
+  remainingCount: number | null;
+  isColumn: boolean;
+}
+
+function MilestoneItem({ milestoneId, achievedAt, remainingCount, isColumn }: MilestoneItemProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatTimestamp } = useFormatters();
+  const styles = useStyles();
+
+  function getName(): string {
+    if (milestoneId === 'bible_complete') return t('bible.progress.milestones.wholeBible');
+    if (milestoneId === 'chapters_100') return t('bible.chapterCount', { count: CHAPTER_TARGET });
+    return t('app.streak', { count: STREAK_TARGETS[milestoneId] });
+  }
+
+  function getDistance(): string {
+    if (remainingCount === null) return t('bible.notInEdition');
+    // A change of edition can satisfy a milestone before the next write records it.
+    if (remainingCount === 0) return t('bible.progress.milestones.reached');
+    return t('bible.progress.milestones.remaining', { count: remainingCount });
+  }
+
+  const date = achievedAt === undefined ? undefined : formatTimestamp(achievedAt, 'dayMonthYear');
+  const status = date ? t('bible.progress.milestones.reachedOn', { date }) : getDistance();
+  const align = isColumn ? 'center' : undefined;
+  return (
+    <View
+      accessible
+      role="listitem"
+      aria-label={[getName(), status].join(', ')}
+      style={isColumn ? styles.column : styles.row}
+    >
+      <Medal milestoneId={milestoneId} isReached={date !== undefined || remainingCount === 0} />
+      <View style={isColumn ? styles.columnText : styles.rowText}>
+        <AppText variant={isColumn ? 'caption' : 'label'} weight="medium" align={align}>
+          {getName()}
+        </AppText>
+        <AppText variant="caption" color={date ? 'accent' : 'textMuted'} align={align}>
+          {isColumn ? (date ?? status) : status}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+interface MilestonesCardProps extends MilestoneInputs {
+  milestones: readonly Milestone[];
+}
+
+/** Five columns, or five rows on a narrow screen and with large text. */
+export function MilestonesCard({ milestones, ...inputs }: MilestonesCardProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasColumns = width / fontScale > SIZE.compactBreakpoint;
+  return (
+    <ProgressCard title={t('bible.progress.milestones.title')}>
+      <View role="list" style={hasColumns ? styles.columns : styles.rows}>
+        {MILESTONE_IDS.map((milestoneId) => (
+          <MilestoneItem
+            key={milestoneId}
+            milestoneId={milestoneId}
+            achievedAt={milestones.find((milestone) => milestone.milestoneId === milestoneId)?.achievedAt}
+            remainingCount={countRemaining(milestoneId, inputs)}
+            isColumn={hasColumns}
+          />
+        ))}
+      </View>
+    </ProgressCard>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  columns: { flexDirection: 'row', gap: SPACING.xs, marginHorizontal: -SPACING.xs },
+  column: { flex: 1, alignItems: 'center', gap: SPACING.sm },
+  columnText: { alignSelf: 'stretch', gap: SPACING.xxs },
+  rows: { gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  rowText: { flex: 1 },
+  medal: {
+    width: SIZE.tileLarge,
+    height: SIZE.tileLarge,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.fill,
+  },
+  reachedMedal: {
+    borderWidth: BORDER_WIDTH.thick,
+    borderColor: colors.accentBorder,
+    backgroundColor: colors.accentTint,
+  },
+}));
