@@ -1,0 +1,153 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, TextInput } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { scaleSize, SPACING } from '@/constants/design';
+import { findTextProblem } from '@/domain/text';
+import type { DraftEditor } from '@/hooks/useDraftEditor';
+import { useLayoutDirection } from '@/hooks/useLayoutDirection';
+import { createStyleHook, useTheme } from '@/hooks/useTheme';
+
+import { Button } from '../Button';
+import { ConfirmSheet } from '../ConfirmSheet';
+import { Header } from '../Header';
+import { Screen, useBottomInset } from '../Screen';
+import { detectTextDirection, getProseInputStyle } from '../textStyles';
+import { EditorFooter } from './EditorFooter';
+import { LeaveGuard } from './LeaveGuard';
+
+const MIN_FIELD_HEIGHT = scaleSize(120);
+
+interface TextEditorProps {
+  editor: DraftEditor;
+  title: string;
+  fieldLabel: string;
+  placeholder: string;
+  shouldAutoFocus?: boolean;
+  /** Controls before the Save button. */
+  headerActions?: ReactNode;
+  /** What the text is about, shown above the field. */
+  prompt: ReactNode;
+  /** Called after the text is committed and the editor has been closed. */
+  onSaved: (isNew: boolean) => void;
+  /** Shown below the field. */
+  children?: ReactNode;
+}
+
+/** The full-screen editor of reflections and notes. */
+export function TextEditor(props: TextEditorProps): ReactNode {
+  const { editor, title, fieldLabel, placeholder, shouldAutoFocus = true, headerActions, prompt } = props;
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const bottomInset = useBottomInset();
+  const direction = detectTextDirection(editor.text, useLayoutDirection());
+  const fieldRef = useRef<TextInput>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  // The reader may already have left while a write was in progress.
+  function closeEditor(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  async function handleSave(): Promise<void> {
+    const result = await editor.save();
+    if (!result) return;
+    closeEditor();
+    props.onSaved(result.isNew);
+  }
+
+  async function handleDiscard(): Promise<void> {
+    setIsConfirmingDiscard(false);
+    if (await editor.discard()) closeEditor();
+  }
+
+  const saveButton = (
+    <Button
+      variant="onHeader"
+      label={t('common.save')}
+      isDisabled={editor.isFinishing || findTextProblem(editor.text) !== null}
+      onPress={() => void handleSave()}
+    />
+  );
+
+  return (
+    <Screen
+      background="surface"
+      header={
+        <Header
+          title={title}
+          onClose={closeEditor}
+          actions={
+            <>
+              {headerActions}
+              {saveButton}
+            </>
+          }
+        />
+      }
+    >
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight - bottomInset + SPACING.xl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        style={styles.fill}
+        contentContainerStyle={styles.content}
+      >
+        {prompt}
+        <TextInput
+          ref={fieldRef}
+          aria-label={fieldLabel}
+          value={editor.text}
+          onChangeText={editor.changeText}
+          placeholder={placeholder}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.primary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          autoFocus={shouldAutoFocus}
+          multiline
+          // The field grows, and the scroll view keeps its caret above the keyboard.
+          scrollEnabled={false}
+          style={[getProseInputStyle({ direction, variant: 'editor' }), styles.field]}
+        />
+        {props.children}
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => fieldRef.current?.focus()}
+          style={styles.fill}
+        />
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: bottomInset }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom: bottomInset }]}
+      >
+        <EditorFooter editor={editor} onDiscard={() => setIsConfirmingDiscard(true)} />
+      </KeyboardStickyView>
+      <ConfirmSheet
+        isVisible={isConfirmingDiscard}
+        title={t('journal.editor.discardTitle')}
+        message={t('journal.editor.discardMessage')}
+        actions={[
+          { label: t('journal.discard'), variant: 'destructive', onPress: () => void handleDiscard() },
+        ]}
+        cancelLabel={t('journal.editor.keepWriting')}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+      <LeaveGuard editor={editor} />
+    </Screen>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg + SPACING.xs },
+  field: { minHeight: MIN_FIELD_HEIGHT, padding: 0, color: colors.text, textAlignVertical: 'top' },
+  footer: { backgroundColor: colors.surface },
+}));

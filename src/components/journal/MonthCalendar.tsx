@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/design';
+import { addLocalMonths, listMonthWeeks } from '@/domain/calendar';
+import type { LocalDate } from '@/domain/localDate';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { IconButton } from '../IconButton';
+import { DayGrid } from './DayGrid';
+
+const MONTHS_IN_YEAR = 12;
+const STEPS = [
+  { name: 'previousYear', icon: 'chevrons-left', monthCount: -MONTHS_IN_YEAR },
+  { name: 'previousMonth', icon: 'chevron-left', monthCount: -1 },
+  { name: 'nextMonth', icon: 'chevron-right', monthCount: 1 },
+  { name: 'nextYear', icon: 'chevrons-right', monthCount: MONTHS_IN_YEAR },
+] as const;
+
+interface MonthCalendarProps {
+  monthStart: LocalDate;
+  firstMonth: LocalDate;
+  lastMonth: LocalDate;
+  answeredDates: readonly LocalDate[];
+  onChangeMonth: (monthStart: LocalDate) => void;
+}
+
+export function MonthCalendar(props: MonthCalendarProps): ReactNode {
+  const { monthStart, firstMonth, lastMonth, answeredDates, onChangeMonth } = props;
+  const { t } = useTranslation();
+  const { formatDate, firstWeekday } = useFormatters();
+  const hasYearSteps = addLocalMonths(firstMonth, MONTHS_IN_YEAR) <= lastMonth;
+
+  function getTargetMonth(monthCount: number): LocalDate {
+    const month = addLocalMonths(monthStart, monthCount);
+    if (month < firstMonth) return firstMonth;
+    return month > lastMonth ? lastMonth : month;
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <AppText role="heading" aria-live="polite" variant="subheading" style={styles.title}>
+          {formatDate(monthStart, 'monthYear')}
+        </AppText>
+        <View style={styles.steps}>
+          {STEPS.filter(({ monthCount }) => hasYearSteps || Math.abs(monthCount) === 1).map((step) => (
+            <IconButton
+              key={step.name}
+              icon={step.icon}
+              color="primary"
+              label={t(`journal.calendar.${step.name}`)}
+              isDisabled={getTargetMonth(step.monthCount) === monthStart}
+              onPress={() => onChangeMonth(getTargetMonth(step.monthCount))}
+            />
+          ))}
+        </View>
+      </View>
+      <DayGrid
+        weeks={listMonthWeeks(monthStart, firstWeekday)}
+        monthStart={monthStart}
+        answeredDates={answeredDates}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
+  heading: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, marginStart: SPACING.md },
+  steps: { flexDirection: 'row' },
+});

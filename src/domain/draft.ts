@@ -1,0 +1,22 @@
+import { type Anchor, toChapterKey } from './scripture';
+import type { TextSubject } from './textSubject';
+
+/** The unsaved content of an editor. It stays on this device. */
+export interface Draft {
+  /** Equal to `recordId`, except for a new note, which has one draft per anchor. */
+  id: string;
+  recordId: string;
+  subject: TextSubject;
+  text: string;
+  /** The `updatedAt` of the record when the editing began, or null when there was no live record. */
+  baseUpdatedAt: number | null;
+}
+
+export function getNewNoteDraftId(anchor: Anchor): string {
+  return `newNote:${toChapterKey(anchor)}:${anchor.verse ?? 'chapter'}`;
+}
+
+/** `savedText` is null when there is no live record. */
+export function hasUnsavedText(text: string, savedText: string | null): boolean {
+  return text.trim() !== '' && text.trim() !== savedText;
+}
