@@ -69,7 +69,7 @@ function isSameDelete(first: SyncRecord, second: SyncRecord): boolean {
 }
 
 /** Adds the goals of `loser`, so that a past day keeps the goal that held on it. */
-function mergeGoalHistory(
+export function mergeGoalHistory(
   winner: SettingsRecord,
   loser: SettingsRecord,
   isFirstSync: boolean,

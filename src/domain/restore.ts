@@ -1,3 +1,5 @@
+import { toLocalDate } from './localDate';
+import { mergeGoalHistory } from './mergeRecords';
 import { type ContentRecord, getNextUpdatedAt, type SyncRecord } from './records';
 
 /**
@@ -31,6 +33,12 @@ export function planRestoreChange(
   }
   if (!local || backup.updatedAt > local.updatedAt) {
     return { action: getActionForNewerBackup(backup, local), record: backup };
+  }
+  if (backup.type === 'settings' && local.type === 'settings') {
+    // A new phone's settings are newer than any backup, but they know nothing of the earlier days' goals.
+    const merged = mergeGoalHistory(local, backup, true, toLocalDate(now));
+    if (merged === local) return null;
+    return { action: 'update', record: { ...merged, updatedAt: getNextUpdatedAt(now, local) } };
   }
   if (backup.deletedAt !== null || local.deletedAt === null) return null;
   // Until the purge, the deleted version has content that is at least as new as the backup's.

@@ -9,8 +9,11 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { ScrollScreen } from '@/components/Screen';
 import { DailyGoalRow } from '@/components/settings/DailyGoalRow';
+import { DataSection } from '@/components/settings/DataSection';
 import { DownloadedEditionsSection } from '@/components/settings/DownloadedEditionsSection';
 import { LanguageRow } from '@/components/settings/LanguageRow';
+import { PrivacySection } from '@/components/settings/PrivacySection';
+import { ReminderSection } from '@/components/settings/ReminderSection';
 import { SPACING } from '@/constants/design';
 import type { StackScreenProps } from '@/navigation/routes';
 
@@ -29,6 +32,9 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
           <AppearanceControls />
         </View>
       </RowGroup>
+      <ReminderSection />
+      <PrivacySection />
+      <DataSection />
       <RowGroup>
         <Row icon="info" title={t('editions.settings.about')} onPress={() => navigation.navigate('About')} />
       </RowGroup>

@@ -21,9 +21,11 @@ export async function createBackupFile(services: Services): Promise<SharedFile> 
   };
 }
 
-export function countRecords(
+export async function countRecords(
   { store }: Services,
   types: readonly RecordType[],
-): Promise<{ type: RecordType; count: number }[]> {
-  return Promise.all(types.map(async (type) => ({ type, count: await store.records.countLive(type) })));
+): Promise<Partial<Record<RecordType, number>>> {
+  return Object.fromEntries(
+    await Promise.all(types.map(async (type) => [type, await store.records.countLive(type)])),
+  );
 }

@@ -11,6 +11,7 @@ import type { PickedFile } from '@/platform/PlatformServices';
 
 import { recordAllMilestones } from '../milestones';
 import type { Services } from '../Services';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 
 const BATCH_SIZE = 500;
 
@@ -111,6 +112,7 @@ export async function restoreBackup(
     });
     restoredCount += batch.records.length;
     onProgress?.(restoredCount / backup.records.length);
+    await yieldToEventLoop();
   }
   await recordAllMilestones(services);
 }
