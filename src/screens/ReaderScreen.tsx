@@ -1,5 +1,120 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-export function ReaderScreen(): ReactNode {
-  return null;
+import { AppearanceControls } from '@/components/appearance/AppearanceControls';
+import { DownloadPrompt } from '@/components/editions/DownloadPrompt';
+import { ErrorState } from '@/components/ErrorState';
+import { ChapterSkeleton } from '@/components/reader/ChapterSkeleton';
+import { ChapterView } from '@/components/reader/ChapterView';
+import { MissingPassage } from '@/components/reader/MissingPassage';
+import { NoteChooser } from '@/components/reader/NoteChooser';
+import { PassagePicker } from '@/components/reader/PassagePicker';
+import { ReaderHeader } from '@/components/reader/ReaderHeader';
+import { Sheet } from '@/components/Sheet';
+import { getCanonicalChapter } from '@/domain/outline';
+import { findAdjacentChapters } from '@/domain/readerTarget';
+import type { Note } from '@/domain/records';
+import type { Anchor } from '@/domain/scripture';
+import { useAnnotatedChapter } from '@/hooks/useAnnotatedChapter';
+import { usePendingEditionId } from '@/hooks/usePendingEdition';
+import { useActiveEdition } from '@/hooks/usePreferences';
+import { useReaderLocation } from '@/hooks/useReaderLocation';
+import type { StackScreenProps } from '@/navigation/routes';
+
+type OpenSheet = { type: 'picker' | 'appearance' } | { type: 'notes'; notes: readonly Note[] };
+
+export function ReaderScreen({ navigation, route }: StackScreenProps<'Reader'>): ReactNode {
+  const { t } = useTranslation();
+  const { edition, outline } = useActiveEdition();
+  const pendingEditionId = usePendingEditionId();
+  const location = useReaderLocation(route.params);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const closeSheet = (): void => setSheet(null);
+  const openPicker = (): void => setSheet({ type: 'picker' });
+
+  const target = location.target?.status === 'found' && !pendingEditionId ? location.target : undefined;
+  const adjacent = target && findAdjacentChapters(outline, target.chapter);
+  const { data: chapter, isError, refetch } = useAnnotatedChapter(target?.chapter);
+  // The adjacent chapters load once this one has, so that turning to one needs no read.
+  useAnnotatedChapter(chapter && adjacent?.next);
+  useAnnotatedChapter(chapter && adjacent?.previous);
+
+  function openNoteEditor({ bookId, chapter, verse }: Anchor, noteId?: string): void {
+    closeSheet();
+    navigation.navigate('NoteEditor', { bookId, chapter, verse: verse ?? undefined, noteId });
+  }
+
+  function openNotes(anchor: Anchor, notes: readonly Note[]): void {
+    if (notes.length > 1) setSheet({ type: 'notes', notes });
+    else openNoteEditor(notes[0] ?? anchor, notes[0]?.id);
+  }
+
+  const openChapterNotes =
+    target &&
+    chapter &&
+    (() => openNotes({ ...getCanonicalChapter(target.chapter), verse: null }, chapter.notes));
+
+  function renderStatus(): ReactNode {
+    if (isError || location.isError) return <ErrorState onRetry={isError ? refetch : location.retry} />;
+    if (!location.target || location.target.status === 'found') return <ChapterSkeleton />;
+    return <MissingPassage target={location.target} onOpenPicker={openPicker} />;
+  }
+
+  return (
+    <View style={styles.screen}>
+      <ReaderHeader
+        chapter={target?.chapter}
+        onBack={() => navigation.pop()}
+        onOpenPicker={openPicker}
+        onOpenNotes={openChapterNotes}
+        onOpenAppearance={() => setSheet({ type: 'appearance' })}
+      />
+      {target && adjacent && chapter && openChapterNotes ? (
+        <ChapterView
+          key={`${edition.sha256} ${location.visitId}`}
+          chapter={chapter}
+          target={target}
+          adjacent={adjacent}
+          location={location}
+          isCovered={sheet !== null}
+          onOpenChapterNotes={openChapterNotes}
+          onOpenNotes={openNotes}
+        />
+      ) : (
+        !pendingEditionId && <ScrollView contentContainerStyle={styles.status}>{renderStatus()}</ScrollView>
+      )}
+      {pendingEditionId && <DownloadPrompt editionId={pendingEditionId} />}
+      {sheet?.type === 'picker' && (
+        <PassagePicker
+          current={target?.chapter}
+          onSelectChapter={(selected) => {
+            closeSheet();
+            location.openChapter(selected);
+          }}
+          onSelectPosition={(ref) => {
+            closeSheet();
+            location.openVerse(ref);
+          }}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.type === 'notes' && (
+        <NoteChooser
+          notes={sheet.notes}
+          onSelect={(note) => openNoteEditor(note, note.id)}
+          onClose={closeSheet}
+        />
+      )}
+      <Sheet
+        isVisible={sheet?.type === 'appearance'}
+        title={t('reader.appearance.title')}
+        onClose={closeSheet}
+      >
+        <AppearanceControls />
+      </Sheet>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' }, status: { flexGrow: 1 } });

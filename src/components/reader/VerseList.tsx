@@ -1,0 +1,90 @@
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { scaleSize } from '@/constants/design';
+import { FONT_FAMILY, TEXT_VARIANTS } from '@/constants/fonts';
+import type { AnnotatedVerse } from '@/domain/annotatedChapter';
+import { useActiveEdition, usePreferences } from '@/hooks/usePreferences';
+import { useTheme } from '@/hooks/useTheme';
+import type { VerseSelection } from '@/hooks/useVerseSelection';
+
+import { getProseFont, getTextAlignmentStyle } from '../textStyles';
+import { type VersePresentation, VerseRow } from './VerseRow';
+
+/** Enough of the shortest verses to fill a phone's screen. */
+const SCREENFUL_ROW_COUNT = 12;
+
+interface VerseListProps {
+  verses: readonly AnnotatedVerse[];
+  initialIndex: number;
+  flashedIndex: number | null;
+  selection: VerseSelection;
+  onRowHeightChange: (index: number, height: number) => void;
+  footer: ReactNode;
+}
+
+function useVersePresentation(): VersePresentation {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { textScale: scale, typeface } = usePreferences().appearance;
+  const { direction, language } = useActiveEdition().edition;
+  return useMemo(
+    () => ({
+      textStyle: {
+        ...getProseFont({ direction, variant: 'reader', scale, typeface }),
+        ...getTextAlignmentStyle(direction),
+        color: colors.text,
+      },
+      numberStyle: {
+        fontFamily: FONT_FAMILY.sans.semibold,
+        fontSize: scaleSize(TEXT_VARIANTS.caption.fontSize * scale),
+        color: colors.primary,
+      },
+      language,
+      labels: {
+        ...t('reader.verses.highlighted', { returnObjects: true }),
+        saved: t('reader.verses.saved'),
+        note: t('reader.verses.hasNote'),
+        selected: t('reader.verses.selected'),
+        openActions: t('reader.verses.openActions'),
+      },
+    }),
+    [t, colors, direction, language, scale, typeface],
+  );
+}
+
+/** Renders up to a screenful past `initialIndex` first, and the remaining rows and `footer` in a later frame. */
+export function VerseList({
+  verses,
+  initialIndex,
+  flashedIndex,
+  selection,
+  onRowHeightChange,
+  footer,
+}: VerseListProps): ReactNode {
+  const presentation = useVersePresentation();
+  const isComplete = useDeferredValue(true, false);
+  const renderedVerses = isComplete ? verses : verses.slice(0, initialIndex + SCREENFUL_ROW_COUNT);
+  return (
+    <>
+      {renderedVerses.map(({ verse, text, color, isSaved, notes }, index) => (
+        <VerseRow
+          key={verse}
+          index={index}
+          number={verse}
+          text={text}
+          color={color}
+          isSaved={isSaved}
+          hasNote={notes.length > 0}
+          isSelected={selection.selectedIndexes.includes(index)}
+          isFlashed={index === flashedIndex}
+          presentation={presentation}
+          onPress={selection.toggleVerse}
+          onLongPress={selection.selectVerse}
+          onHeightChange={onRowHeightChange}
+        />
+      ))}
+      {isComplete && footer}
+    </>
+  );
+}

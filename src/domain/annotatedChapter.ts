@@ -1,0 +1,62 @@
+import type { Favorite, Highlight, HighlightColor, Note } from './records';
+import { type Chapter, getCanonicalRefs, toVerseKey, type Verse, type VerseRef } from './scripture';
+
+/** A printed verse with the annotations of all its canonical verses. */
+export interface AnnotatedVerse extends Verse {
+  color: HighlightColor | null;
+  isSaved: boolean;
+  notes: Note[];
+}
+
+export interface AnnotatedChapter extends Chapter {
+  verses: AnnotatedVerse[];
+  notes: Note[];
+}
+
+/** The records of the canonical chapters that a printed chapter holds. */
+export interface Annotations {
+  highlights: readonly Highlight[];
+  favorites: readonly Favorite[];
+  notes: readonly Note[];
+}
+
+export function annotateChapter(
+  chapter: Chapter,
+  { highlights, favorites, notes }: Annotations,
+): AnnotatedChapter {
+  const colorsByKey = new Map(highlights.map((highlight) => [toVerseKey(highlight), highlight.color]));
+  const savedKeys = new Set(favorites.map(toVerseKey));
+  const verseNotes = notes.flatMap((note) =>
+    note.verse === null ? [] : [{ note, key: toVerseKey({ ...note, verse: note.verse }) }],
+  );
+  const verses = chapter.verses.map((verse) => {
+    const keys = getCanonicalRefs(chapter, verse).map(toVerseKey);
+    return {
+      ...verse,
+      color: keys.map((key) => colorsByKey.get(key)).find(Boolean) ?? null,
+      isSaved: keys.some((key) => savedKeys.has(key)),
+      notes: verseNotes.filter(({ key }) => keys.includes(key)).map(({ note }) => note),
+    };
+  });
+  return { ...chapter, verses, notes: notes.filter(({ verse }) => verse === null) };
+}
+
+/** Returns each canonical verse of `verses` once, in their order. */
+export function listCanonicalRefs(chapter: Chapter, verses: readonly Verse[]): VerseRef[] {
+  const refs = verses.flatMap((verse) => getCanonicalRefs(chapter, verse));
+  return [...new Map(refs.map((ref) => [toVerseKey(ref), ref])).values()];
+}
+
+/** Returns each note once, although the parts of a split verse share their notes. */
+export function listVerseNotes(verses: readonly AnnotatedVerse[]): Note[] {
+  return [...new Map(verses.flatMap(({ notes }) => notes).map((note) => [note.id, note])).values()];
+}
+
+/** Joins the texts of a chapter's verses, with an ellipsis where verses are left out. */
+export function joinVerseTexts(chapter: Chapter, verses: readonly Verse[]): string {
+  const followsPrevious = (verse: Verse, index: number): boolean =>
+    index === 0 || chapter.verses[chapter.verses.indexOf(verse) - 1] === verses[index - 1];
+  return verses
+    .map((verse, index) => (followsPrevious(verse, index) ? verse.text : `… ${verse.text}`))
+    .join(' ');
+}

@@ -1,0 +1,91 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+
+import type { ChapterOutline } from '@/domain/outline';
+import { toChapterKey } from '@/domain/scripture';
+import { getChapterReadState, markChapterRead } from '@/services/chapterReads';
+import { recordReadingMilestones } from '@/services/milestones';
+
+import { useIsAppLocked } from './useAppLock';
+import { useAppStateChange } from './useAppStateChange';
+import { useFormatters } from './useFormatters';
+import { useMilestoneAnnouncement } from './useMilestoneAnnouncement';
+import { useActiveEdition } from './usePreferences';
+import { useStoreQuery } from './useStoreQuery';
+import { useDeleteWithUndo, useWrite } from './useWrite';
+
+const READING_SECONDS = 30;
+const TICK_MS = 1000;
+
+export interface ReadMarking {
+  isRead: boolean;
+  /** Marks the chapter unless it was already marked, read or unread, in this visit. */
+  markReadOnce: () => void;
+  toggleRead: () => void;
+}
+
+/** Calls `onElapsed` once the screen has been in view for `READING_SECONDS` in total. */
+function useReadingTimer(isPaused: boolean, onElapsed: () => void): void {
+  const [isForeground, setIsForeground] = useState(AppState.currentState !== 'background');
+  useAppStateChange((status) => setIsForeground(status === 'active'));
+  const isFocused = useIsFocused();
+  const isLocked = useIsAppLocked();
+  const isRunning = isForeground && isFocused && !isLocked && !isPaused;
+  const elapsedSeconds = useRef(0);
+  const handleElapsed = useEffectEvent(onElapsed);
+
+  useEffect(() => {
+    if (!isRunning || elapsedSeconds.current >= READING_SECONDS) return undefined;
+    // Counting ticks, unlike comparing timestamps, cannot include time that the process spent suspended.
+    const timer = setInterval(() => {
+      elapsedSeconds.current += 1;
+      if (elapsedSeconds.current < READING_SECONDS) return;
+      clearInterval(timer);
+      handleElapsed();
+    }, TICK_MS);
+    return () => clearInterval(timer);
+  }, [isRunning]);
+}
+
+/** One visit to a chapter lasts as long as the calling component is mounted. */
+export function useReadMarking(chapter: ChapterOutline, isCovered: boolean): ReadMarking {
+  const { t } = useTranslation();
+  const { formatReference } = useFormatters();
+  const active = useActiveEdition();
+  const runWrite = useWrite();
+  const deleteWithUndo = useDeleteWithUndo();
+  const announceMilestones = useMilestoneAnnouncement();
+  const isMarked = useRef(false);
+  const isWriting = useRef(false);
+  const { data } = useStoreQuery(
+    ['chapterReadState', active.edition.sha256, toChapterKey(chapter)],
+    ['chapterRead'],
+    (services) => getChapterReadState(services, active.edition.id, chapter),
+  );
+
+  async function markRead(): Promise<void> {
+    if (isWriting.current) return;
+    isMarked.current = true;
+    isWriting.current = true;
+    await runWrite(async (services) => {
+      await markChapterRead(services, active.edition.id, chapter);
+      announceMilestones(await recordReadingMilestones(services, active));
+    });
+    isWriting.current = false;
+  }
+
+  function markReadOnce(): void {
+    if (!isMarked.current) void markRead();
+  }
+
+  function toggleRead(): void {
+    if (!data?.isRead) return void markRead();
+    isMarked.current = true;
+    void deleteWithUndo(data.reads, t('reader.markedUnread', { reference: formatReference(chapter) }));
+  }
+
+  useReadingTimer(isCovered, markReadOnce);
+  return { isRead: data?.isRead ?? false, markReadOnce, toggleRead };
+}

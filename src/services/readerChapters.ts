@@ -1,0 +1,100 @@
+import { Q } from '@nozbe/watermelondb';
+
+import { annotateChapter, type AnnotatedChapter } from '@/domain/annotatedChapter';
+import type { ChapterOutline } from '@/domain/outline';
+import { findReaderTarget, findTargetVerse, getFirstCanonicalVerse } from '@/domain/readerTarget';
+import type { RecordOf } from '@/domain/records';
+import {
+  type Anchor,
+  type Chapter,
+  type ChapterRef,
+  getCanonicalRefs,
+  type InstalledEdition,
+  toChapterKey,
+  toVerseRef,
+  type VerseRef,
+} from '@/domain/scripture';
+
+import type { ActiveEdition } from './activeEdition';
+import { resolvePassages } from './passages';
+import { listReadingPositions } from './readingPositions';
+import type { Services } from './Services';
+
+const RECENT_POSITION_COUNT = 4;
+
+async function getChapter(
+  { store }: Services,
+  edition: InstalledEdition,
+  printed: ChapterRef,
+): Promise<Chapter> {
+  const [chapter] = await store.scripture.listChapters(edition, [printed]);
+  if (!chapter) throw new Error(`Edition ${edition.id} has no stored chapter ${toChapterKey(printed)}`);
+  return chapter;
+}
+
+async function listChapterRecords<Type extends 'highlight' | 'favorite' | 'note'>(
+  { store }: Services,
+  type: Type,
+  { spans }: ChapterOutline,
+): Promise<RecordOf<Type>[]> {
+  const recordsBySpan = await Promise.all(
+    spans.map(({ bookId, chapter }) =>
+      store.records.listLive(type, Q.where('book_id', bookId), Q.where('chapter', chapter)),
+    ),
+  );
+  return recordsBySpan.flat();
+}
+
+export async function getAnnotatedChapter(
+  services: Services,
+  edition: InstalledEdition,
+  outline: ChapterOutline,
+): Promise<AnnotatedChapter> {
+  const [chapter, highlights, favorites, notes] = await Promise.all([
+    getChapter(services, edition, outline),
+    listChapterRecords(services, 'highlight', outline),
+    listChapterRecords(services, 'favorite', outline),
+    listChapterRecords(services, 'note', outline),
+  ]);
+  notes.sort((first, second) => second.createdAt - first.createdAt);
+  return annotateChapter(chapter, { highlights, favorites, notes });
+}
+
+/** Converts an edition's printed numbers. Returns them unchanged when the edition or the book is not installed. */
+export async function convertToCanonical(
+  services: Services,
+  editionId: string,
+  printed: Anchor,
+): Promise<Anchor> {
+  const edition = (await services.store.scripture.listEditions()).find(({ id }) => id === editionId);
+  const target =
+    edition && findReaderTarget(await services.store.scripture.getOutline(edition), printed, true);
+  if (!edition || target?.status !== 'found') return printed;
+  if (printed.verse === null) return getFirstCanonicalVerse(target.chapter);
+  const chapter = await getChapter(services, edition, target.chapter);
+  return getCanonicalRefs(chapter, chapter.verses[findTargetVerse(chapter, target).index]!)[0]!;
+}
+
+export interface RecentPosition {
+  ref: VerseRef;
+  /** The printed numbers. */
+  reference: Anchor;
+}
+
+/** Omits the positions in books that the edition lacks. */
+export async function listRecentPositions(
+  services: Services,
+  { edition, outline }: ActiveEdition,
+): Promise<RecentPosition[]> {
+  const refs = (await listReadingPositions(services, RECENT_POSITION_COUNT)).map(toVerseRef);
+  const passages = await resolvePassages(services, edition, refs);
+  return refs.flatMap<RecentPosition>((ref, index) => {
+    const passage = passages[index];
+    if (passage) return [{ ref, reference: toVerseRef(passage) }];
+    const target = findReaderTarget(outline, ref, false);
+    if (target.status !== 'found') return [];
+    return [
+      { ref, reference: { bookId: target.chapter.bookId, chapter: target.chapter.chapter, verse: null } },
+    ];
+  });
+}
