@@ -6,6 +6,7 @@ import { PAGE_SIZE } from '@/constants/limits';
 import { RECORD_TYPES } from '@/database/recordTables';
 import { getRecordType, type SyncRecord } from '@/domain/records';
 import { getRecordText } from '@/domain/text';
+import { useOpenTextRecord } from '@/hooks/useOpenAnchor';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import { listRefusedRecords } from '@/services/sync/pendingRecords';
 
@@ -23,17 +24,13 @@ function createExcerpt(text: string): string {
 function RefusedRow({ record }: { record: SyncRecord }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openTextRecord = useOpenTextRecord();
   const title = t(`account.refused.types.${getRecordType(record)}`);
   if (record.type !== 'reflection' && record.type !== 'note')
     return <Row icon="alert-circle" tone="accent" title={title} />;
 
-  const openRecord = (): void => {
-    if (record.deletedAt !== null) return navigation.navigate('RecentlyDeleted');
-    if (record.type === 'reflection')
-      return navigation.navigate('Reflection', { localDate: record.localDate });
-    const { bookId, chapter, verse, id } = record;
-    navigation.navigate('NoteEditor', { bookId, chapter, verse: verse ?? undefined, noteId: id });
-  };
+  const openRecord = (): void =>
+    record.deletedAt === null ? openTextRecord(record) : navigation.navigate('RecentlyDeleted');
   return (
     <Row
       icon={record.type === 'note' ? 'edit-3' : 'feather'}
