@@ -7,16 +7,28 @@ const TODAY = '2027-03-10';
 
 const createNote = (text, updatedAt) => ({ type: 'note', id: 'id', text, updatedAt, deletedAt: null });
 const createDeleted = (record) => ({ ...record, deletedAt: record.updatedAt });
-const createPurged = (updatedAt, recordType = 'note') => createDeleted({ type: 'purged', recordType, id: 'id', updatedAt });
+const createPurged = (updatedAt, recordType = 'note') =>
+  createDeleted({ type: 'purged', recordType, id: 'id', updatedAt });
 const createVersion = (updatedAt) => ({ ...createNote('Text', updatedAt), type: 'textVersion' });
 
 function createSettings(updatedAt, goalsByDate) {
   const goalHistory = Object.entries(goalsByDate).map(([localDate, dailyGoal]) => ({ localDate, dailyGoal }));
-  return { type: 'settings', id: 'id', updatedAt, deletedAt: null, goalHistory, dailyGoal: goalHistory.at(-1).dailyGoal };
+  return {
+    type: 'settings',
+    id: 'id',
+    updatedAt,
+    deletedAt: null,
+    goalHistory,
+    dailyGoal: goalHistory.at(-1).dailyGoal,
+  };
 }
 
 function mergeOnPhone(local, remote, { baseSequence = 1, remoteDeviceId = 'tablet' } = {}) {
-  return mergeRecords({ record: local, deviceId: 'phone', baseSequence }, { record: remote, deviceId: remoteDeviceId }, TODAY);
+  return mergeRecords(
+    { record: local, deviceId: 'phone', baseSequence },
+    { record: remote, deviceId: remoteDeviceId },
+    TODAY,
+  );
 }
 
 describe('text', () => {
@@ -54,7 +66,11 @@ describe('text', () => {
   });
 
   it('revives a purged record with a later edit', () => {
-    expect(mergeOnPhone(newer, createPurged(1))).toEqual({ record: newer, needsPush: true, losingText: null });
+    expect(mergeOnPhone(newer, createPurged(1))).toEqual({
+      record: newer,
+      needsPush: true,
+      losingText: null,
+    });
   });
 
   it('does not bring back the content of a delete that either side has purged', () => {
@@ -80,7 +96,9 @@ describe('text', () => {
 
   const noteArbitrary = fc
     .tuple(fc.constantFrom('A', 'B'), fc.nat(2), fc.boolean())
-    .map(([text, updatedAt, isLive]) => (isLive ? createNote(text, updatedAt) : createDeleted(createNote(text, updatedAt))));
+    .map(([text, updatedAt, isLive]) =>
+      isLive ? createNote(text, updatedAt) : createDeleted(createNote(text, updatedAt)),
+    );
 
   it('gives the same result on either device, ties included', () => {
     fc.assert(
@@ -88,7 +106,10 @@ describe('text', () => {
         const { record, losingText } = mergeOnPhone(phoneNote, tabletNote);
         const local = { record: tabletNote, deviceId: 'tablet', baseSequence: 1 };
 
-        expect(mergeRecords(local, { record: phoneNote, deviceId: 'phone' }, TODAY)).toMatchObject({ record, losingText });
+        expect(mergeRecords(local, { record: phoneNote, deviceId: 'phone' }, TODAY)).toMatchObject({
+          record,
+          losingText,
+        });
       }),
     );
   });
@@ -98,7 +119,9 @@ describe('text', () => {
       fc.property(noteArbitrary, noteArbitrary, (local, remote) => {
         const { record, losingText } = mergeOnPhone(local, remote);
 
-        expect([record.text, losingText?.record.text]).toEqual(expect.arrayContaining([local.text, remote.text]));
+        expect([record.text, losingText?.record.text]).toEqual(
+          expect.arrayContaining([local.text, remote.text]),
+        );
       }),
     );
   });
@@ -106,7 +129,11 @@ describe('text', () => {
 
 it.each([
   ['a live text version to a later discard', createVersion(1), createDeleted(createVersion(2))],
-  ['a restorable text version to a later purged one', createDeleted(createVersion(1)), createPurged(2, 'textVersion')],
+  [
+    'a restorable text version to a later purged one',
+    createDeleted(createVersion(1)),
+    createPurged(2, 'textVersion'),
+  ],
   [
     'the milestone that was achieved first',
     { type: 'milestone', achievedAt: 1, updatedAt: 1, deletedAt: null },

@@ -10,12 +10,16 @@ it.each([
   expect(parseEmail(input)).toBe(expected);
 });
 
-it.each(['', 'reader', 'reader@example', 'a b@example.com', 'a@b@example.com', `${'a'.repeat(250)}@example.com`])(
-  'refuses the address %j',
-  (input) => {
-    expect(parseEmail(input)).toBeNull();
-  },
-);
+it.each([
+  '',
+  'reader',
+  'reader@example',
+  'a b@example.com',
+  'a@b@example.com',
+  `${'a'.repeat(250)}@example.com`,
+])('refuses the address %j', (input) => {
+  expect(parseEmail(input)).toBeNull();
+});
 
 it.each([
   ['012 345', '012345'],

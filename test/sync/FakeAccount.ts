@@ -32,7 +32,8 @@ export class FakeAccount {
       return { id, status: 'invalid', reason: 'record: invalid' };
     const stored = this.versionsById.get(id);
     if (stored) {
-      if (isDeepStrictEqual(stored.record, record)) return { id, status: 'accepted', sequence: stored.sequence };
+      if (isDeepStrictEqual(stored.record, record))
+        return { id, status: 'accepted', sequence: stored.sequence };
       const isOwnNewerEdit = stored.deviceId === deviceId && record.updatedAt > stored.record.updatedAt;
       if (baseSequence !== stored.sequence && !isOwnNewerEdit)
         return { id, status: 'stale', storedRecord: toStoredRecord(stored) };
@@ -46,7 +47,11 @@ export class FakeAccount {
   loadPage(since) {
     const versions = [...this.versionsById.values()].filter(({ sequence }) => sequence > since);
     const records = versions.slice(0, MAX_PAGE_RECORDS).map(toStoredRecord);
-    return { records, nextCursor: records.at(-1)?.sequence ?? since, hasMore: versions.length > records.length };
+    return {
+      records,
+      nextCursor: records.at(-1)?.sequence ?? since,
+      hasMore: versions.length > records.length,
+    };
   }
 
   purgeDeletedRecords(now) {

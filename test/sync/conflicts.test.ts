@@ -6,7 +6,14 @@ import { recordStreakMilestones } from '@/services/milestones';
 import { getSettings } from '@/services/settings';
 import { countUnsyncedRecords } from '@/services/sync/pendingRecords';
 
-import { addFavorite, addHighlight, addNote, addReflection, addReflections, deleteRecord } from '../factories';
+import {
+  addFavorite,
+  addHighlight,
+  addNote,
+  addReflection,
+  addReflections,
+  deleteRecord,
+} from '../factories';
 import { FakeSyncServer } from './FakeSyncServer';
 import {
   createSignedInDevice,
@@ -83,7 +90,9 @@ it('keeps text that loses to a delete for 30 days', async () => {
   await purgeExpiredRecords(phone.services);
 
   expect(await phone.listRecords('note')).toEqual([]);
-  expect(await listAllRecords(phone, ['textVersion'])).toMatchObject([{ text: 'Edited', deletedAt: expect.any(Number) }]);
+  expect(await listAllRecords(phone, ['textVersion'])).toMatchObject([
+    { text: 'Edited', deletedAt: expect.any(Number) },
+  ]);
 });
 
 it('shows a discarded text again when it loses a second conflict', async () => {
@@ -124,7 +133,9 @@ it('removes a purged note from a device that connects on day 45', async () => {
   await syncInOrder(tablet, phone);
 
   for (const device of [phone, tablet])
-    expect(await listAllRecords(device, ['note', 'textVersion'])).toMatchObject([{ type: 'purged', id: note.id }]);
+    expect(await listAllRecords(device, ['note', 'textVersion'])).toMatchObject([
+      { type: 'purged', id: note.id },
+    ]);
 });
 
 it('delivers a delete that was purged on the device before it could be pushed', async () => {
@@ -170,7 +181,9 @@ it('makes no other version from edits after a lost push response', async () => {
 
 it('pushes an edit that was made while its record was in flight', async () => {
   const note = await addNote(phone, { text: 'First' });
-  interceptNextRequest(phone, '/sync/push', (_request, forward) => editNote(phone, note, 'Second').then(forward));
+  interceptNextRequest(phone, '/sync/push', (_request, forward) =>
+    editNote(phone, note, 'Second').then(forward),
+  );
 
   await syncInOrder(phone, tablet);
 
@@ -183,7 +196,9 @@ it('records streak_7 once when a merge takes the streak from 6 to 9', async () =
 
   await syncInOrder(phone, tablet, phone, tablet, phone, tablet);
 
-  expect(await phone.listRecords('milestone')).toMatchObject([{ milestoneId: 'streak_7', achievedAt: phone.time }]);
+  expect(await phone.listRecords('milestone')).toMatchObject([
+    { milestoneId: 'streak_7', achievedAt: phone.time },
+  ]);
   expect(await tablet.listRecords('milestone')).toEqual(await phone.listRecords('milestone'));
   expect(await recordStreakMilestones(phone.services)).toEqual([]);
 });

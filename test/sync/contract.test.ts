@@ -15,7 +15,16 @@ const createEmail = () => `${randomUUID()}@example.com`;
 
 function createNote(fields = {}) {
   const anchor = { bookId: 'JHN', chapter: 3, verse: 16 };
-  return { type: 'note', id: randomUUID(), updatedAt: 1, deletedAt: null, createdAt: 1, text: 'A', ...anchor, ...fields };
+  return {
+    type: 'note',
+    id: randomUUID(),
+    updatedAt: 1,
+    deletedAt: null,
+    createdAt: 1,
+    text: 'A',
+    ...anchor,
+    ...fields,
+  };
 }
 
 describe.each([
@@ -27,8 +36,13 @@ describe.each([
   afterAll(() => server?.stop?.());
 
   async function callRoute(method, path, { token, body } = {}) {
-    const headers = { 'Content-Type': 'application/json', ...(token && { Authorization: `Bearer ${token}` }) };
-    const response = await server.fetch(new Request(server.url + path, { method, headers, body: JSON.stringify(body) }));
+    const headers = {
+      'Content-Type': 'application/json',
+      ...(token && { Authorization: `Bearer ${token}` }),
+    };
+    const response = await server.fetch(
+      new Request(server.url + path, { method, headers, body: JSON.stringify(body) }),
+    );
     const isJson = response.headers.get('Content-Type')?.includes('json') && response.status !== 204;
     return { status: response.status, body: isJson ? await response.json() : null };
   }
@@ -39,7 +53,8 @@ describe.each([
   }
 
   const submitCode = (email, code) => callRoute('POST', '/auth/session', { body: { email, code } });
-  const createSession = async (email = createEmail()) => (await submitCode(email, await requestCode(email))).body;
+  const createSession = async (email = createEmail()) =>
+    (await submitCode(email, await requestCode(email))).body;
   const sendPush = ({ token }, records, deviceId = 'phone') =>
     callRoute('POST', '/sync/push', { token, body: { deviceId, records } });
   const pushRecords = async (...parameters) => (await sendPush(...parameters)).body.results;
@@ -80,7 +95,8 @@ describe.each([
     it('refuses the right code after five wrong ones', async () => {
       const email = createEmail();
       const code = await requestCode(email);
-      for (let attempt = 0; attempt < 5; attempt++) await submitCode(email, code === '000000' ? '111111' : '000000');
+      for (let attempt = 0; attempt < 5; attempt++)
+        await submitCode(email, code === '000000' ? '111111' : '000000');
 
       expect((await submitCode(email, code)).status).toBe(400);
     });
@@ -164,7 +180,10 @@ describe.each([
       const other = createNote();
       await pushRecords(session, [other, { ...note, updatedAt: 2 }]);
 
-      expect((await sendPull(session)).body.records).toMatchObject([{ id: other.id }, { id: note.id, sequence: 3 }]);
+      expect((await sendPull(session)).body.records).toMatchObject([
+        { id: other.id },
+        { id: note.id, sequence: 3 },
+      ]);
     });
 
     it('stores a purged record', async () => {
@@ -175,21 +194,36 @@ describe.each([
     });
 
     it('pages by 500 records', async () => {
-      await pushRecords(session, Array.from({ length: 500 }, () => createNote()));
+      await pushRecords(
+        session,
+        Array.from({ length: 500 }, () => createNote()),
+      );
 
       expect((await sendPull(session)).body).toMatchObject({ nextCursor: 500, hasMore: true });
-      expect((await sendPull(session, 500)).body).toMatchObject({ records: [{ sequence: 501 }], hasMore: false });
+      expect((await sendPull(session, 500)).body).toMatchObject({
+        records: [{ sequence: 501 }],
+        hasMore: false,
+      });
     });
 
     it.each([
       ['an oversized text', { text: 'a'.repeat(5001) }],
       ['a lone surrogate', { text: '\ud83d' }],
       ['an unknown field', { mood: 'calm' }],
-      ['an impossible date', { type: 'reflection', text: undefined, answer: 'A', question: '', localDate: '2027-02-30' }],
+      [
+        'an impossible date',
+        { type: 'reflection', text: undefined, answer: 'A', question: '', localDate: '2027-02-30' },
+      ],
     ])('refuses a record with %s alone', async (_title, fields) => {
-      const results = await pushRecords(session, [createNote(fields), createNote({ text: '🙏'.repeat(5000) })]);
+      const results = await pushRecords(session, [
+        createNote(fields),
+        createNote({ text: '🙏'.repeat(5000) }),
+      ]);
 
-      expect(results).toMatchObject([{ status: 'invalid', reason: expect.any(String) }, { status: 'accepted' }]);
+      expect(results).toMatchObject([
+        { status: 'invalid', reason: expect.any(String) },
+        { status: 'accepted' },
+      ]);
     });
 
     it('refuses more than 500 records', async () => {
@@ -265,7 +299,9 @@ describe.each([
 
     it("delivers the live signal for another device's push", async () => {
       let liveSignal;
-      const signalling = new Promise((resolve) => (liveSignal = new LiveSignal(tablet.services, () => resolve(true))));
+      const signalling = new Promise(
+        (resolve) => (liveSignal = new LiveSignal(tablet.services, () => resolve(true))),
+      );
 
       await syncInOrder(phone);
 

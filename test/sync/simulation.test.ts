@@ -27,8 +27,18 @@ const TEXT_TYPES = ['reflection', 'note', 'textVersion'];
 /** Few targets make conflicts frequent. The last is never deleted, so each of its texts must stay live. */
 const TARGETS = [
   { type: 'note', id: createKeyedId('note', 'shared'), canDelete: true },
-  { type: 'reflection', id: createKeyedId('reflection', '2027-03-09'), localDate: '2027-03-09', canDelete: true },
-  { type: 'reflection', id: createKeyedId('reflection', '2027-03-10'), localDate: '2027-03-10', canDelete: false },
+  {
+    type: 'reflection',
+    id: createKeyedId('reflection', '2027-03-09'),
+    localDate: '2027-03-09',
+    canDelete: true,
+  },
+  {
+    type: 'reflection',
+    id: createKeyedId('reflection', '2027-03-10'),
+    localDate: '2027-03-10',
+    canDelete: false,
+  },
 ];
 
 const getText = (record) => record.answer ?? record.text;
@@ -55,7 +65,14 @@ class Simulation {
     const text = `Text ${++this.textCount}`;
     await this.releaseVisibleText(device, target);
     if (target.type === 'reflection') await addReflection(device, target.localDate, { answer: text });
-    else await saveRecord(device, 'note', target.id, { bookId: 'JHN', chapter: 3, verse: 16, text, createdAt: 0 });
+    else
+      await saveRecord(device, 'note', target.id, {
+        bookId: 'JHN',
+        chapter: 3,
+        verse: 16,
+        text,
+        createdAt: 0,
+      });
     this.requiredTexts.set(text, target);
   }
 
@@ -110,8 +127,10 @@ const ACTIONS = {
     const [version] = await device.listRecords('textVersion');
     if (version) await simulation.removeRecord(device, version);
   },
-  highlight: (_simulation, device, target) => addHighlight(device, 'JHN 3:16', target.canDelete ? 'blue' : 'pink'),
-  changeGoal: (_simulation, device, target) => updateSettings(device.services, { dailyGoal: TARGETS.indexOf(target) + 1 }),
+  highlight: (_simulation, device, target) =>
+    addHighlight(device, 'JHN 3:16', target.canDelete ? 'blue' : 'pink'),
+  changeGoal: (_simulation, device, target) =>
+    updateSettings(device.services, { dailyGoal: TARGETS.indexOf(target) + 1 }),
   sync: (simulation, device) => simulation.syncDevice(device),
   toggleConnection: (_simulation, device) => device.setOnline(!device.isOnline),
   losePushResponse(simulation, device) {
@@ -142,7 +161,12 @@ const stepArbitrary = fc.record({
   targetIndex: fc.nat(TARGETS.length - 1),
   elapsedMinutes: fc.nat(1),
 });
-const skewArbitrary = fc.constantFrom(0, -5 * millisecondsInMinute, 365 * millisecondsInDay, -365 * millisecondsInDay);
+const skewArbitrary = fc.constantFrom(
+  0,
+  -5 * millisecondsInMinute,
+  365 * millisecondsInDay,
+  -365 * millisecondsInDay,
+);
 
 async function runSimulation(clockSkews, steps) {
   const simulation = new Simulation();

@@ -20,9 +20,13 @@ async function findFreePort() {
 /** Starts the development entry on a database of its own. The result is used like a FakeSyncServer. */
 export async function startRealServer() {
   const port = await findFreePort();
-  const child = spawn('.venv/bin/python', ['-u', '-m', 'dev', '--temporary-database', '--port', String(port)], {
-    cwd: SERVER_DIRECTORY,
-  });
+  const child = spawn(
+    '.venv/bin/python',
+    ['-u', '-m', 'dev', '--temporary-database', '--port', String(port)],
+    {
+      cwd: SERVER_DIRECTORY,
+    },
+  );
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
   const closing = once(child, 'close');

@@ -73,6 +73,8 @@ export function editNote(device, { type, id, updatedAt, deletedAt, ...content },
 export function addNotes(device, noteCount, text = 'A note') {
   const content = { bookId: 'JHN', chapter: 3, verse: 16, text, createdAt: device.time };
   return device.services.store.transact((transaction) =>
-    Promise.all(Array.from({ length: noteCount }, () => transaction.saveRecord('note', randomUUID(), content))),
+    Promise.all(
+      Array.from({ length: noteCount }, () => transaction.saveRecord('note', randomUUID(), content)),
+    ),
   );
 }

@@ -98,7 +98,11 @@ describe('sign-out', () => {
 
     await signOut(phone.services, 'remove');
 
-    expect(await getSettings(phone.services)).toMatchObject({ uiLanguage: 'de', editionId: 'en-kjv', dailyGoal: 1 });
+    expect(await getSettings(phone.services)).toMatchObject({
+      uiLanguage: 'de',
+      editionId: 'en-kjv',
+      dailyGoal: 1,
+    });
   });
 
   it('does not let text written after a removal replace the backed-up text', async () => {

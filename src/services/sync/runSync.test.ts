@@ -114,7 +114,9 @@ describe('pull', () => {
 
   it('resumes after the last committed page', async () => {
     const tablet = await createSecondDevice(600);
-    interceptNextRequest(tablet, '/sync/pull', (_request, forward) => forward().finally(() => tablet.setOnline(false)));
+    interceptNextRequest(tablet, '/sync/pull', (_request, forward) =>
+      forward().finally(() => tablet.setOnline(false)),
+    );
     await expect(runSync(tablet.services)).rejects.toMatchObject({ code: 'unreachable' });
     expect(await getAccountLink(tablet)).toMatchObject({ cursor: 500, lastSyncedAt: null });
     tablet.setOnline(true);
@@ -134,8 +136,12 @@ describe('pull', () => {
   });
 
   it('passes over a record type from a newer app version', async () => {
-    const records = [{ type: 'prayer', id: 'id', updatedAt: 1, deletedAt: null, sequence: 9, deviceId: 'tablet' }];
-    interceptNextRequest(phone, '/sync/pull', async () => Response.json({ records, nextCursor: 9, hasMore: false }));
+    const records = [
+      { type: 'prayer', id: 'id', updatedAt: 1, deletedAt: null, sequence: 9, deviceId: 'tablet' },
+    ];
+    interceptNextRequest(phone, '/sync/pull', async () =>
+      Response.json({ records, nextCursor: 9, hasMore: false }),
+    );
 
     await runSync(phone.services);
 
@@ -157,7 +163,9 @@ describe('pull', () => {
   it('gives up on a request that never answers', async () => {
     jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
     interceptNextRequest(phone, '/sync/pull', ({ signal }) => {
-      const aborting = new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
+      const aborting = new Promise((_resolve, reject) =>
+        signal.addEventListener('abort', () => reject(signal.reason)),
+      );
       jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
       return aborting;
     });
