@@ -50,6 +50,12 @@ describe('text', () => {
     });
   });
 
+  it('stamps the winner of a tie later than the text that it replaces', () => {
+    const result = mergeOnPhone(older, createNote('Tied', 1));
+
+    expect(result).toMatchObject({ record: createNote('Tied', 2), needsPush: true });
+  });
+
   it('keeps no version of identical text', () => {
     expect(mergeOnPhone(older, { ...older, updatedAt: 2 }).losingText).toBeNull();
   });

@@ -109,9 +109,13 @@ export function mergeRecords(local: LocalVersion, remote: RecordVersion, today: 
   const isLocalWinner =
     !isFirstSettingsSync && (typeOrder === 0 ? isLocalNewer(local, remote) : typeOrder > 0);
   const [winner, loser] = isLocalWinner ? [local.record, remote.record] : [remote.record, local.record];
-  const record =
-    winner.type === 'settings' && loser.type === 'settings'
-      ? mergeGoalHistory(winner, loser, isFirstSettingsSync, today)
-      : winner;
-  return { record, needsPush: record !== remote.record, losingText: findLosingText(winner, loser) };
+  const losingText = findLosingText(winner, loser);
+  let record = winner;
+  if (winner.type === 'settings' && loser.type === 'settings') {
+    record = mergeGoalHistory(winner, loser, isFirstSettingsSync, today);
+  } else if (losingText && winner.updatedAt === loser.updatedAt) {
+    // An open editor detects replaced text by `updatedAt`, so the winner of a tie must not share it.
+    record = { ...winner, updatedAt: winner.updatedAt + 1 };
+  }
+  return { record, needsPush: record !== remote.record, losingText };
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AccountSection } from '@/components/account/AccountSection';
 import { AppearanceControls } from '@/components/appearance/AppearanceControls';
 import { ChosenEditionRow } from '@/components/editions/ChosenEditionRow';
 import { Header } from '@/components/Header';
@@ -33,6 +34,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
         </View>
       </RowGroup>
       <ReminderSection />
+      <AccountSection />
       <PrivacySection />
       <DataSection />
       <RowGroup>

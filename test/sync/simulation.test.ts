@@ -5,6 +5,7 @@ import { RETENTION_DAYS } from '@/constants/limits';
 import { createKeyedId } from '@/domain/records';
 import { ApiError } from '@/services/api/sendRequest';
 import { signOut } from '@/services/auth/signOut';
+import { keepVersion } from '@/services/journal/textRecords';
 import { purgeExpiredRecords } from '@/services/purge';
 import { updateSettings } from '@/services/settings';
 import { countUnsyncedRecords } from '@/services/sync/pendingRecords';
@@ -127,6 +128,10 @@ const ACTIONS = {
     const [version] = await device.listRecords('textVersion');
     if (version) await simulation.removeRecord(device, version);
   },
+  async keepVersion(_simulation, device) {
+    const [version] = await device.listRecords('textVersion');
+    if (version) await keepVersion(device.services, version);
+  },
   highlight: (_simulation, device, target) =>
     addHighlight(device, 'JHN 3:16', target.canDelete ? 'blue' : 'pink'),
   changeGoal: (_simulation, device, target) =>
@@ -172,7 +177,7 @@ async function runSimulation(clockSkews, steps) {
   const simulation = new Simulation();
   const { devices, server } = simulation;
   for (const skew of clockSkews) {
-    const device = await createSignedInDevice(server, { editionIds: [] });
+    const device = await createSignedInDevice(server, { editionIds: [], databasePath: ':memory:' });
     device.time += skew;
     devices.push(device);
   }

@@ -1,6 +1,5 @@
 import type { ApiSchemas } from './client';
-
-export const REQUEST_TIMEOUT_MS = 30_000;
+import { runWithTimeout } from './runWithTimeout';
 
 /** `unreachable` covers a refused connection, a timeout and a body that is not JSON. */
 export type ApiErrorCode = ApiSchemas['ErrorResponse']['code'] | 'unreachable';
@@ -37,13 +36,9 @@ export function createAuthorizationHeaders(token: string): Record<string, string
 export async function sendRequest<Data>(
   request: (signal: AbortSignal) => Promise<{ data?: Data; response: Response }>,
 ): Promise<Data> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-  const { data, response } = await request(controller.signal)
-    .catch((cause: unknown) => {
-      throw new ApiError('unreachable', null, { cause });
-    })
-    .finally(() => clearTimeout(timer));
+  const { data, response } = await runWithTimeout(request).catch((cause: unknown) => {
+    throw new ApiError('unreachable', null, { cause });
+  });
   if (response.ok) return data as Data;
   const retryAfterSeconds = Number(response.headers.get('Retry-After')) || null;
   throw new ApiError(CODES_BY_STATUS[response.status] ?? 'unavailable', retryAfterSeconds);

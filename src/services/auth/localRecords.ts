@@ -4,6 +4,7 @@ import { MIN_DAILY_GOAL } from '@/constants/limits';
 import { RECORD_TABLES, RECORD_TYPES } from '@/database/recordTables';
 import { getSettingsId } from '@/domain/records';
 
+import { RECENT_SEARCHES } from '../search/recentSearches';
 import type { Services } from '../Services';
 import { getSettings } from '../settings';
 import { yieldToEventLoop } from '../yieldToEventLoop';
@@ -35,6 +36,7 @@ export async function eraseLocalRecords(services: Services): Promise<void> {
     for (const table of PERSONAL_TABLES) {
       for (const id of await store.rows.fetchIds(table)) transaction.batch.delete(table, id);
     }
+    transaction.deleteDocument(RECENT_SEARCHES);
     transaction.deleteDocument(ACCOUNT_LINK);
     transaction.putStoredRecord({
       record: {

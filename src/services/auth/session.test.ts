@@ -14,6 +14,7 @@ import {
   signIn,
   syncInOrder,
 } from '../../../test/sync/syncDevices';
+import { RECENT_SEARCHES } from '../search/recentSearches';
 import { getSettings, updateSettings } from '../settings';
 import { countUnsyncedRecords } from '../sync/pendingRecords';
 import { discardUnusedToken, TOKEN_KEY } from './session';
@@ -81,15 +82,17 @@ describe('sign-out', () => {
     expect(await listTexts(phone)).toEqual(['Edited while signed out']);
   });
 
-  it('removes records, drafts and the widget snapshot', async () => {
+  it('removes records, drafts, recent searches and the widget snapshot', async () => {
     const { store } = phone.services;
     await store.putDocument({ table: 'drafts', id: 'draft' }, { text: 'Unfinished' });
+    await store.putDocument(RECENT_SEARCHES, ['grief']);
     const clearWidget = jest.spyOn(phone.widgetStorage, 'clear');
 
     await signOut(phone.services, 'remove');
 
     expect(await listAllRecords(phone)).toMatchObject([{ type: 'settings' }]);
     expect(await store.listDocuments('drafts')).toEqual([]);
+    expect(await store.getDocument(RECENT_SEARCHES)).toEqual([]);
     expect(clearWidget).toHaveBeenCalled();
   });
 

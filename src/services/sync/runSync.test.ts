@@ -9,7 +9,7 @@ import {
   interceptNextRequest,
   syncInOrder,
 } from '../../../test/sync/syncDevices';
-import { REQUEST_TIMEOUT_MS } from '../api/sendRequest';
+import { REQUEST_TIMEOUT_MS } from '../api/runWithTimeout';
 import { signOut } from '../auth/signOut';
 import { countUnsyncedRecords, listRefusedRecords, MAX_PUSH_BYTES } from './pendingRecords';
 import { runSync } from './runSync';
