@@ -1,12 +1,12 @@
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 
 import { App } from '@/App';
 
 import { flushBrowserDatabase } from './preview/browserDatabase';
 import { browserServices } from './preview/browserServices';
+import { imitatePhone } from './preview/imitatePhone';
 import { loadDemo } from './preview/loadDemo';
 import { PreviewFrame } from './preview/PreviewFrame';
 
@@ -27,13 +27,7 @@ if (location.pathname === '/preview') {
 } else if (parameters.has('demo')) {
   loadDemo(parameters).catch((error: Error) => (document.body.textContent = error.message));
 } else {
-  // Hides inactive tabs, as a phone does by default.
-  enableScreens();
-  // A phone's text fields grow with their text and have no focus ring.
-  document.head.insertAdjacentHTML(
-    'beforeend',
-    '<style>textarea { field-sizing: content } textarea, input { outline: none }</style>',
-  );
+  imitatePhone();
   document.documentElement.dir = direction;
   window.addEventListener('pagehide', () => void flushBrowserDatabase());
   registerRootComponent(PreviewApp);

@@ -1,0 +1,28 @@
+import { enableScreens } from 'react-native-screens';
+
+const MAX_TAP_DISTANCE = 10;
+
+/** A browser sends a click after a mouse drag, which would press the row that was just swiped. */
+function ignoreClicksAfterDrag(): void {
+  let startX = 0;
+  window.addEventListener('pointerdown', ({ clientX }) => (startX = clientX), true);
+  window.addEventListener(
+    'click',
+    (event) => {
+      if (event.detail > 0 && Math.abs(event.clientX - startX) > MAX_TAP_DISTANCE) event.stopPropagation();
+    },
+    true,
+  );
+}
+
+/** Gives the browser the defaults that the app can assume on a phone. */
+export function imitatePhone(): void {
+  // Hides inactive tabs.
+  enableScreens();
+  // Text fields grow with their text and have no focus ring.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content } textarea, input { outline: none }</style>',
+  );
+  ignoreClicksAfterDrag();
+}
