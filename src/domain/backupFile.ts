@@ -54,6 +54,16 @@ function parseJson(text: string): unknown {
   }
 }
 
+function findInconsistentField(record: ContentRecord): string | undefined {
+  // Any other id would give the date a second reflection.
+  if (record.type === 'reflection' && record.id !== createKeyedId('reflection', record.localDate))
+    return 'localDate';
+  if (record.type === 'textVersion' && record.recordType === 'reflection') {
+    return (['verse', 'localDate', 'question'] as const).find((field) => record[field] === null);
+  }
+  return undefined;
+}
+
 function parseRecords(values: readonly unknown[]): ContentRecord[] {
   const ids = new Set<string>();
   return values.map((value, index) => {
@@ -62,12 +72,9 @@ function parseRecords(values: readonly unknown[]): ContentRecord[] {
     const result = v.safeParse(ContentRecordSchema, value, { abortEarly: true });
     if (!result.success) throw createError(v.getDotPath(result.issues[0]) ?? 'type');
     const record = result.output;
-    if (ids.has(record.id)) throw createError('id');
+    const field = ids.has(record.id) ? 'id' : findInconsistentField(record);
+    if (field) throw createError(field);
     ids.add(record.id);
-    // Any other id would give the date a second reflection.
-    if (record.type === 'reflection' && record.id !== createKeyedId('reflection', record.localDate)) {
-      throw createError('localDate');
-    }
     return record;
   });
 }
