@@ -15,7 +15,7 @@ it.each([
 
 it.each([
   [/^Fonts/, /The Literata Project Authors/, /^SIL OPEN FONT LICENSE/],
-  [/^Libraries/, /Nozbe/, /^Permission is hereby granted/],
+  [/^Libraries/, /Nozbe/, /Permission is hereby granted/],
 ])('opens the notices and the license of %s', async (rowName, notice, licenseText) => {
   await press(rowName);
 

@@ -89,7 +89,7 @@ it('is locked when the splash screen ends, with the screens hidden from screen r
   await launchApp(await createLockedDevice({ respondToPrompt: () => false }));
 
   expect(screen.getByText('Your journal is locked')).toBeOnTheScreen();
-  expect(await screen.findByRole('tab', { name: 'Today', includeHiddenElements: true })).not.toBeVisible();
+  expect(await screen.findByText('Today’s question', { includeHiddenElements: true })).not.toBeVisible();
 });
 
 it('unlocks from the button after a cancelled prompt', async () => {
@@ -118,14 +118,14 @@ it('locks in the background and prompts once on return', async () => {
   expect(device.deviceAuthentication.promptCount).toBe(1);
 });
 
-it('keeps typed text while locked', async () => {
-  await launchUnlocked('sign-in');
-  await user.paste(await screen.findByLabelText(/email/i), 'reader@example.com');
+it('keeps the text of an open editor while locked', async () => {
+  await launchUnlocked('reflect/2027-03-10');
+  await user.paste(await screen.findByLabelText('Your answer'), 'Half a thought');
 
   await setAppState('background');
   await setAppState('active');
 
-  expect(await screen.findByDisplayValue('reader@example.com')).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
 });
 
 it('takes an open sheet down while locked', async () => {

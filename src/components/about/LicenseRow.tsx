@@ -34,12 +34,11 @@ export function LicenseRow({ icon, title, license }: LicenseRowProps): ReactNode
             </AppText>
           </View>
         ))}
-        <AppText role="heading" variant="subheading">
-          {license.name}
-        </AppText>
-        <ProseText direction="ltr" variant="preview" color="textMuted">
-          {license.text}
-        </ProseText>
+        <View accessible tabIndex={0}>
+          <ProseText direction="ltr" variant="preview" color="textMuted">
+            {license.text}
+          </ProseText>
+        </View>
       </Sheet>
     </>
   );
