@@ -23,7 +23,7 @@ export function ChapterHeading({ chapter, onOpenNotes, onLayout }: ChapterHeadin
   const { direction } = useActiveEdition().edition;
   const { textScale } = usePreferences().appearance;
   return (
-    <View onLayout={onLayout} style={styles.heading}>
+    <View testID="chapter-heading" onLayout={onLayout} style={styles.heading}>
       <View accessible role="heading" aria-label={formatReference(chapter)}>
         <AppText variant="overline" color="textMuted" align="center">
           {getBookReferenceName(chapter.bookId, language)}
