@@ -36,7 +36,10 @@ export function sendScrollEvent(offset) {
  * Reports a layout with rows of equal height, as the native views would, and echoes the scroll that the
  * Reader requests. Returns the number of the verse that it scrolled to, or null if it did not scroll.
  */
-export async function layOutChapter({ rowHeight = DEFAULT_ROW_HEIGHT, viewportHeight = VIEWPORT_HEIGHT } = {}) {
+export async function layOutChapter({
+  rowHeight = DEFAULT_ROW_HEIGHT,
+  viewportHeight = VIEWPORT_HEIGHT,
+} = {}) {
   await screen.findByText(/^End of /);
   const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
   const rows = screen.getAllByLabelText(VERSE_LABEL_PATTERN);
@@ -71,7 +74,7 @@ export async function openPassagePicker() {
   await press(/, choose a passage$/);
 }
 
-export async function listPositionKeys(device) {
+async function listPositionKeys(device) {
   return (await listReadingPositions(device.services, 10)).map(toVerseKey);
 }
 

@@ -15,7 +15,8 @@ function layOut(tracker, rowHeights = ROW_HEIGHTS, viewportHeight = VIEWPORT_HEI
   rowHeights.forEach((height, index) => tracker.setRowHeight(index, height));
   tracker.setContentHeight(contentHeight);
   tracker.setViewportHeight(viewportHeight);
-  return (offset, changes = {}) => tracker.handleScroll({ offset, contentHeight, viewportHeight, ...changes });
+  return (offset, changes = {}) =>
+    tracker.handleScroll({ offset, contentHeight, viewportHeight, ...changes });
 }
 
 function createTracker(initialRowIndex = 0) {
@@ -24,7 +25,10 @@ function createTracker(initialRowIndex = 0) {
 }
 
 it('restores any row to an offset at which that row is the top one', () => {
-  const rowHeights = fc.array(fc.double({ min: 44, max: 900, noNaN: true }), { minLength: 2, maxLength: 176 });
+  const rowHeights = fc.array(fc.double({ min: 44, max: 900, noNaN: true }), {
+    minLength: 2,
+    maxLength: 176,
+  });
   fc.assert(
     fc.property(rowHeights, fc.nat(), (heights, seed) => {
       const rowIndex = 1 + (seed % (heights.length - 1));

@@ -12,18 +12,27 @@ const CHAPTER = {
   ],
 };
 
-const annotate = (records) => annotateChapter(CHAPTER, { highlights: [], favorites: [], notes: [], ...records });
+const annotate = (records) =>
+  annotateChapter(CHAPTER, { highlights: [], favorites: [], notes: [], ...records });
 
 it('shows an annotation of any canonical verse that a printed verse merges', () => {
   const ref = parseVerseKey('PSA 13:2');
 
   const { verses } = annotate({ highlights: [{ ...ref, color: 'blue' }], favorites: [ref] });
 
-  expect(verses.map(({ color, isSaved }) => [color, isSaved])).toEqual([['blue', true], [null, false], [null, false]]);
+  expect(verses.map(({ color, isSaved }) => [color, isSaved])).toEqual([
+    ['blue', true],
+    [null, false],
+    [null, false],
+  ]);
 });
 
 it('lists each canonical verse of a selection once', () => {
-  expect(listCanonicalRefs(CHAPTER, CHAPTER.verses).map(toVerseKey)).toEqual(['PSA 13:1', 'PSA 13:2', 'PSA 13:3']);
+  expect(listCanonicalRefs(CHAPTER, CHAPTER.verses).map(toVerseKey)).toEqual([
+    'PSA 13:1',
+    'PSA 13:2',
+    'PSA 13:3',
+  ]);
 });
 
 it('lists the note of a split verse once', () => {

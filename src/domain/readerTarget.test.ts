@@ -4,7 +4,11 @@ import { createChapterOutline, Outline } from './outline';
 import { findReaderTarget, findTargetVerse, parseAnchor } from './readerTarget';
 
 function createChapter(chapter, canonicalKeys) {
-  const verses = canonicalKeys.map((key, index) => ({ verse: index + 1, text: key, canonicalRefs: [`JOB ${key}`] }));
+  const verses = canonicalKeys.map((key, index) => ({
+    verse: index + 1,
+    text: key,
+    canonicalRefs: [`JOB ${key}`],
+  }));
   return { bookId: 'JOB', chapter, verses };
 }
 
@@ -19,11 +23,14 @@ function openVerse(params, isPrinted = false) {
   return { canonicalKey: chapter.verses[index].text, isExact };
 }
 
-it.each(['1:1', '1:4', '2:1', '2:2', '2:3'])('finds canonical verse %s where it is printed', (canonicalKey) => {
-  const [chapter, verse] = canonicalKey.split(':').map(Number);
+it.each(['1:1', '1:4', '2:1', '2:2', '2:3'])(
+  'finds canonical verse %s where it is printed',
+  (canonicalKey) => {
+    const [chapter, verse] = canonicalKey.split(':').map(Number);
 
-  expect(openVerse({ chapter, verse })).toEqual({ canonicalKey, isExact: true });
-});
+    expect(openVerse({ chapter, verse })).toEqual({ canonicalKey, isExact: true });
+  },
+);
 
 it('takes printed numbers as they are', () => {
   expect(openVerse({ chapter: 1, verse: 4 }, true)).toEqual({ canonicalKey: '2:2', isExact: true });

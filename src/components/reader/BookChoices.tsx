@@ -52,6 +52,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   section: { gap: SPACING.sm, paddingTop: SPACING.xs },
   books: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   book: {
+    flexGrow: 1,
     justifyContent: 'center',
     maxWidth: '100%',
     paddingHorizontal: SPACING.md,

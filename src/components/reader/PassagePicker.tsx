@@ -36,7 +36,7 @@ export function PassagePicker({
   const { outline } = useActiveEdition();
   const [bookId, setBookId] = useState((current ?? outline.chapters[0]!).bookId);
   const [step, setStep] = useState<'book' | 'chapter'>('book');
-  const { data: progress } = useReadingProgress();
+  const { data: progress } = useReadingProgress({ enabled: step === 'chapter' });
 
   return (
     <Sheet
