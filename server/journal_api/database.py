@@ -1,4 +1,8 @@
+import asyncio
+from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import AbstractContextManager
+from typing import TypeVar, TypeVarTuple
 
 from sqlalchemy import Connection, Engine, Table, create_engine, exc
 from sqlmodel import SQLModel
@@ -11,6 +15,10 @@ TABLE_OPTIONS = {
 }
 OUTAGE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.InternalError, exc.TimeoutError)
 POOL_SIZE = 8
+THREAD_COUNT = 40
+
+Arguments = TypeVarTuple("Arguments")
+Result = TypeVar("Result")
 
 
 def describe_outage(error: Exception) -> str:
@@ -53,6 +61,17 @@ class Database:
         self._autocommit_engine = create_pooled_engine(database_url, "AUTOCOMMIT")
         # REPEATABLE READ takes gap locks, which deadlock inserts of unrelated accounts.
         self._transaction_engine = create_pooled_engine(database_url, "READ COMMITTED")
+        self._executor = ThreadPoolExecutor(THREAD_COUNT, thread_name_prefix="database")
+
+    async def run_in_thread(
+        self, function: Callable[[*Arguments], Result], *arguments: *Arguments
+    ) -> Result:
+        """Call function, which blocks on the database, outside FastAPI's thread pool.
+
+        An unresponsive database would exhaust that pool, which also serves the edition packs.
+        """
+        loop = asyncio.get_running_loop()
+        return await loop.run_in_executor(self._executor, function, *arguments)
 
     def connect(self) -> Connection:
         """Return a connection on which each statement commits on its own."""
@@ -63,5 +82,6 @@ class Database:
         return self._transaction_engine.begin()
 
     def close(self) -> None:
+        self._executor.shutdown(wait=False, cancel_futures=True)
         self._autocommit_engine.dispose()
         self._transaction_engine.dispose()

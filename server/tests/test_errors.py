@@ -1,9 +1,12 @@
 import logging
+import threading
+from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import exc, text
 
 from journal_api.application import MAX_BODY_BYTES
+from journal_api.database import THREAD_COUNT
 from tests.factories import create_note
 from tests.support import Device, get_error, request_code, submit_code
 
@@ -64,6 +67,27 @@ def test_answers_a_valid_token_with_503_without_the_database(client_without_data
 @pytest.mark.parametrize("path", ["/health", "/editions"])
 def test_serves_public_routes_without_the_database(client_without_database, path):
     assert client_without_database.get(path).status_code == 200
+
+
+def test_lists_editions_while_every_database_call_hangs(client, context, phone, monkeypatch):
+    all_calls_started = threading.Barrier(THREAD_COUNT + 1)
+    outage_ended = threading.Event()
+
+    def block_until_outage_ends():
+        all_calls_started.wait()
+        outage_ended.wait()
+        raise exc.TimeoutError
+
+    monkeypatch.setattr(context.database, "connect", block_until_outage_ends)
+    with ThreadPoolExecutor(THREAD_COUNT + 1) as executor:
+        for _ in range(THREAD_COUNT):
+            executor.submit(phone.send_pull)
+        try:
+            all_calls_started.wait(timeout=30)
+            response = executor.submit(client.get, "/editions").result(timeout=30)
+        finally:
+            outage_ended.set()
+    assert response.status_code == 200
 
 
 def test_recovers_after_the_database_closes_a_connection(context, database, phone):

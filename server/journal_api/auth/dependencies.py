@@ -30,10 +30,10 @@ async def get_claimed_session_id(
 ClaimedSessionId = Annotated[str, Depends(get_claimed_session_id)]
 
 
-def get_current_session(
+async def get_current_session(
     context: CurrentContext, session_id: ClaimedSessionId
 ) -> AuthenticatedSession:
-    return load_session(context, session_id)
+    return await context.database.run_in_thread(load_session, context, session_id)
 
 
 async def get_current_client(request: Request) -> str:

@@ -21,20 +21,20 @@ async def request_code(body: CodeRequest, context: CurrentContext, client: Curre
 @router.post(
     "/auth/session", responses=describe_errors("invalid_code", "invalid_request", "rate_limited")
 )
-def create_session(
+async def create_session(
     body: SessionRequest, context: CurrentContext, client: CurrentClient
 ) -> SessionResponse:
     """Exchange a sign-in code for a token. The first sign-in creates the account."""
-    return sign_in(context, body.email, body.code, client)
+    return await context.database.run_in_thread(sign_in, context, body.email, body.code, client)
 
 
 @router.delete("/auth/session", status_code=204, responses=describe_errors("unauthorized"))
-def delete_session(context: CurrentContext, session: CurrentSession) -> None:
+async def delete_session(context: CurrentContext, session: CurrentSession) -> None:
     """Revoke the request's token."""
-    revoke_session(context, session.id)
+    await context.database.run_in_thread(revoke_session, context, session.id)
 
 
 @router.delete("/account", status_code=204, responses=describe_errors("unauthorized"))
-def delete_account(context: CurrentContext, session: CurrentSession) -> None:
+async def delete_account(context: CurrentContext, session: CurrentSession) -> None:
     """Erase the account and its records, and revoke all of its tokens."""
-    erase_account(context, session.account_id)
+    await context.database.run_in_thread(erase_account, context, session.account_id)

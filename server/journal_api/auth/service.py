@@ -1,6 +1,5 @@
 from uuid import uuid4
 
-from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import Connection
 from sqlalchemy.dialects.mysql import insert
 from sqlmodel import col, delete, select
@@ -21,10 +20,10 @@ async def send_code(context: Context, email: str, language: Language, client: st
     """Mail a new code. No step reads the account table, so no outcome reveals an account."""
     settings = context.settings
     address_key = f"code_address:{email}"
-    await run_in_threadpool(
+    await context.database.run_in_thread(
         consume_rate_limit, context, f"code_client:{client}", settings.codes_per_client_per_hour
     )
-    await run_in_threadpool(
+    await context.database.run_in_thread(
         consume_rate_limit, context, address_key, settings.codes_per_address_per_hour
     )
     code = generate_code()
@@ -32,10 +31,10 @@ async def send_code(context: Context, email: str, language: Language, client: st
         await context.mailer.send_message(compose_code_mail(email, code, language))
     except MailDeliveryError as error:
         # Retries during an SMTP outage must not lock the address out after it ends.
-        await run_in_threadpool(refund_rate_limit, context, address_key)
+        await context.database.run_in_thread(refund_rate_limit, context, address_key)
         raise ApiError("unavailable") from error
     # Storing last keeps the previous code valid when delivery fails.
-    await run_in_threadpool(store_code, context, email, code)
+    await context.database.run_in_thread(store_code, context, email, code)
 
 
 def open_account_session(context: Context, transaction: Connection, email: str) -> SessionResponse:

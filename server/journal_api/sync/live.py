@@ -6,7 +6,6 @@ from dataclasses import dataclass, field
 from enum import IntEnum
 
 from fastapi import WebSocket, WebSocketDisconnect
-from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from sqlmodel import col, select
 
@@ -71,7 +70,7 @@ class SequenceWatcher:
         if not subscriptions:
             return
         session_ids = {subscription.session_id for subscription in subscriptions}
-        sequences = await run_in_threadpool(self._load_sequences, session_ids)
+        sequences = await self._database.run_in_thread(self._load_sequences, session_ids)
         for subscription in subscriptions:
             sequence = sequences.get(subscription.session_id)
             if sequence != subscription.sequence:
@@ -97,7 +96,7 @@ async def authenticate_socket(
             raise WebSocketDisconnect(message["code"])
         request = LiveRequest.model_validate_json(message.get("text") or "")
         session_id = decode_session_id(context.secret, request.token)
-        return await run_in_threadpool(load_session, context, session_id)
+        return await context.database.run_in_thread(load_session, context, session_id)
     except TimeoutError:
         return CloseCode.TIMEOUT
     except ValidationError:

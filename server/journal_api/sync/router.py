@@ -1,7 +1,6 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Response, WebSocket
-from fastapi.concurrency import run_in_threadpool
 
 from journal_api.auth.dependencies import ClaimedSessionId
 from journal_api.context import CurrentContext
@@ -20,13 +19,13 @@ router = APIRouter(
 
 
 @router.get("/pull", response_model=PullResponse)
-def pull_records(
+async def pull_records(
     context: CurrentContext,
     session_id: ClaimedSessionId,
     since: Annotated[int, Query(ge=0, le=MAX_SAFE_INTEGER)] = 0,
 ) -> Response:
     """Return the next page of records whose sequence is greater than `since`, in order."""
-    page = load_page(context, session_id, since)
+    page = await context.database.run_in_thread(load_page, context, session_id, since)
     return Response(render_page(page), media_type="application/json")
 
 
@@ -35,8 +34,7 @@ async def push_records(
     body: PushRequest, context: CurrentContext, session_id: ClaimedSessionId
 ) -> PushResponse:
     """Store changed records. Each record is accepted, stale or invalid on its own."""
-    # A synchronous route would switch threads a second time to validate its response.
-    results = await run_in_threadpool(
+    results = await context.database.run_in_thread(
         store_records, context, session_id, body.device_id, body.records
     )
     return PushResponse(results=results)
