@@ -49,6 +49,16 @@ def test_production_entry_signs_in_by_smtp_and_signals_a_push(settings, smtp_ser
         assert json.loads(socket.recv(timeout=30)) == {"sequence": 1}
 
 
+def test_production_entry_with_several_workers_exits_on_a_weak_secret(settings, smtp_server, capfd):
+    environment = create_production_environment(settings, smtp_server.port) | {"JWT_SECRET": "weak"}
+    with (
+        pytest.raises(RuntimeError, match=r"exit code \d"),
+        run_server_process([*PRODUCTION_ENTRY, "--workers", "2"], environment),
+    ):
+        pytest.fail("The server started")
+    assert "JWT_SECRET must be" in capfd.readouterr().err
+
+
 def test_production_app_allows_no_browser_origin(client):
     assert send_preflight(client, "http://localhost:8081").status_code == 405
 
