@@ -118,7 +118,7 @@ class SettingsFields(RecordFields):
     edition_id: EditionId
     daily_goal: DailyGoal
     reminder_time: TimeOfDay | None
-    goal_history: list[GoalChange] = Field(max_length=MAX_GOAL_HISTORY_LENGTH)
+    goal_history: list[GoalChange] = Field(max_length=MAX_GOAL_HISTORY_LENGTH, fail_fast=True)
 
 
 class MilestoneFields(RecordFields):

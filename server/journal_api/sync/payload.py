@@ -5,13 +5,12 @@ import json
 from pydantic import TypeAdapter, ValidationError
 
 from journal_api.sync.fields import PurgedFields
-from journal_api.sync.records import PushedRecord, StoredRecord
+from journal_api.sync.records import PushedRecord
 from journal_api.sync.schemas import InvalidResult
 
 MAX_ECHOED_ID_LENGTH = 64
 
 PUSHED_RECORD_ADAPTER: TypeAdapter[PushedRecord] = TypeAdapter(PushedRecord)
-STORED_RECORD_ADAPTER: TypeAdapter[StoredRecord] = TypeAdapter(StoredRecord)
 
 
 def get_printable_id(raw_record: object) -> str:

@@ -10,15 +10,10 @@ from journal_api.context import Context
 from journal_api.database import get_table
 from journal_api.errors import ApiError
 from journal_api.sync.models import SyncRecord
-from journal_api.sync.payload import (
-    STORED_RECORD_ADAPTER,
-    render_stored_record,
-    serialize_payload,
-    validate_record,
-)
+from journal_api.sync.payload import render_stored_record, serialize_payload, validate_record
 from journal_api.sync.purge import get_purge_time
 from journal_api.sync.records import PushedRecord
-from journal_api.sync.schemas import AcceptedResult, InvalidResult, PushResult, StaleResult
+from journal_api.sync.schemas import AcceptedResult, InvalidResult
 
 MAX_ACCOUNT_RECORDS = 500_000
 
@@ -30,6 +25,13 @@ class RecordVersion(NamedTuple):
     purge_at: int | None
     payload: bytes
 
+
+class Conflict(NamedTuple):
+    record_id: str
+    stored: RecordVersion
+
+
+PushOutcome = AcceptedResult | InvalidResult | Conflict
 
 account_table = get_table(Account)
 session_table = get_table(AccountSession)
@@ -79,7 +81,7 @@ class PushBatch:
         self.changes: dict[str, RecordVersion] = {}
         self.new_record_count = 0
 
-    def apply_record(self, record: PushedRecord) -> AcceptedResult | StaleResult:
+    def apply_record(self, record: PushedRecord) -> AcceptedResult | Conflict:
         payload = serialize_payload(record)
         stored = self._versions.get(record.id)
         if stored is None:
@@ -87,10 +89,7 @@ class PushBatch:
         elif stored.payload == payload:
             return AcceptedResult(id=record.id, sequence=stored.sequence)
         elif not can_replace_version(stored, record, self._device_id):
-            stored_json = render_stored_record(stored.payload, stored.sequence, stored.device_id)
-            return StaleResult(
-                id=record.id, stored_record=STORED_RECORD_ADAPTER.validate_json(stored_json)
-            )
+            return Conflict(record.id, stored)
         self.sequence += 1
         purge_at = get_purge_time(record, self._now)
         version = RecordVersion(
@@ -125,7 +124,7 @@ def save_changes(
 
 def store_records(
     context: Context, session_id: str, device_id: str, raw_records: Sequence[object]
-) -> list[PushResult]:
+) -> list[PushOutcome]:
     validated = [validate_record(raw_record) for raw_record in raw_records]
     record_ids = [record.id for record in validated if not isinstance(record, InvalidResult)]
     with context.database.begin() as transaction:
@@ -136,7 +135,7 @@ def store_records(
             raise create_unauthorized_error()
         versions = load_versions(transaction, account.id, record_ids)
         batch = PushBatch(versions, account.sequence, device_id, context.clock())
-        results: list[PushResult] = [
+        outcomes: list[PushOutcome] = [
             record if isinstance(record, InvalidResult) else batch.apply_record(record)
             for record in validated
         ]
@@ -145,4 +144,18 @@ def store_records(
             raise ApiError("account_full")
         if batch.changes:
             save_changes(transaction, account.id, batch, record_count)
-    return results
+    return outcomes
+
+
+def render_outcome(outcome: PushOutcome) -> bytes:
+    """Return the JSON of a PushResult. As in a pull, a stored payload is not parsed."""
+    if not isinstance(outcome, Conflict):
+        return outcome.model_dump_json(by_alias=True).encode()
+    record_id, stored = outcome
+    stored_record = render_stored_record(stored.payload, stored.sequence, stored.device_id)
+    return b'{"id":"%b","status":"stale","storedRecord":%b}' % (record_id.encode(), stored_record)
+
+
+def render_outcomes(outcomes: list[PushOutcome]) -> bytes:
+    """Return the JSON of a PushResponse."""
+    return b'{"results":[%b]}' % b",".join(map(render_outcome, outcomes))

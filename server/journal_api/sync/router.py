@@ -8,7 +8,7 @@ from journal_api.errors import describe_errors
 from journal_api.sync.fields import MAX_SAFE_INTEGER
 from journal_api.sync.live import serve_socket
 from journal_api.sync.pull import load_page, render_page
-from journal_api.sync.push import store_records
+from journal_api.sync.push import render_outcomes, store_records
 from journal_api.sync.schemas import PullResponse, PushRequest, PushResponse
 
 router = APIRouter(
@@ -29,15 +29,19 @@ async def pull_records(
     return Response(render_page(page), media_type="application/json")
 
 
-@router.post("/push", responses=describe_errors("account_full", "payload_too_large"))
+@router.post(
+    "/push",
+    response_model=PushResponse,
+    responses=describe_errors("account_full", "payload_too_large"),
+)
 async def push_records(
     body: PushRequest, context: CurrentContext, session_id: ClaimedSessionId
-) -> PushResponse:
+) -> Response:
     """Store changed records. Each record is accepted, stale or invalid on its own."""
-    results = await context.database.run_in_thread(
+    outcomes = await context.database.run_in_thread(
         store_records, context, session_id, body.device_id, body.records
     )
-    return PushResponse(results=results)
+    return Response(render_outcomes(outcomes), media_type="application/json")
 
 
 @router.websocket("/live")

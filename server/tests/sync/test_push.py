@@ -1,7 +1,11 @@
+import json
+
 import pytest
 from sqlmodel import update
 
 from journal_api.auth.models import Account
+from journal_api.sync.models import SyncRecord
+from journal_api.sync.schemas import PushResponse
 from tests.factories import create_note, create_notes
 from tests.support import get_error
 
@@ -45,6 +49,21 @@ def test_returns_the_stored_record_for_a_concurrent_edit(note, phone, tablet):
     stored_record = note | {"sequence": 1, "deviceId": phone.id}
     assert result == {"id": note["id"], "status": "stale", "storedRecord": stored_record}
     assert phone.pull_all() == [stored_record]
+
+
+def test_returns_a_stored_record_that_current_validation_would_refuse(database, note, tablet):
+    with database.begin() as transaction:
+        payload = json.dumps(note | {"chapter": 0}).encode()
+        transaction.execute(update(SyncRecord).values(payload=payload))
+    [result] = tablet.push(note)
+    assert (result["status"], result["storedRecord"]["chapter"]) == ("stale", 0)
+
+
+def test_renders_results_that_match_the_published_schema(note, tablet):
+    accepted, stale, invalid = create_note(), note | {"text": "Edited"}, create_note(text="")
+    response = tablet.send_push(accepted, stale, invalid)
+    parsed = PushResponse.model_validate_json(response.content)
+    assert parsed.model_dump(by_alias=True) == response.json()
 
 
 def test_accepts_a_newer_edit_from_the_same_device_after_a_lost_response(note, phone):

@@ -1,7 +1,9 @@
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
+from pydantic import ValidationError
 
+from journal_api.sync.payload import PUSHED_RECORD_ADAPTER
 from tests.factories import FIELDS_BY_TYPE, create_note, create_record
 
 any_text = st.text(st.characters(exclude_categories=()), max_size=12)
@@ -46,6 +48,12 @@ def test_refuses_an_invalid_record_alone(phone, record_type, overrides, expected
     results = phone.push(invalid, favorite)
     assert results[0] == {"id": invalid["id"], "status": "invalid", "reason": expected_reason}
     assert [record["id"] for record in phone.pull_all()] == [favorite["id"]]
+
+
+def test_stops_validating_a_goal_history_at_its_first_invalid_entry():
+    with pytest.raises(ValidationError) as error:
+        PUSHED_RECORD_ADAPTER.validate_python(create_record("settings", goalHistory=[0] * 5_000))
+    assert error.value.error_count() == 1
 
 
 def test_does_not_echo_an_unencodable_id(phone):
