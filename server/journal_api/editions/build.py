@@ -10,8 +10,7 @@ from journal_api.editions.builder import build_pack, is_pack_current, remove_pac
 from journal_api.editions.catalog import CatalogEntry, load_catalog
 from journal_api.editions.errors import EditionBuildError, SourceUnavailableError
 from journal_api.editions.sources import SourceResolver
-
-DEFAULT_PACK_DIRECTORY = Path(__file__).parents[2] / "packs"
+from journal_api.settings import DEFAULT_PACK_DIRECTORY
 
 
 def get_pack_directory() -> Path:

@@ -1,6 +1,7 @@
 """Describes the packs in the pack directory."""
 
 import logging
+import zlib
 from functools import lru_cache
 from pathlib import Path
 from zipfile import BadZipFile
@@ -22,8 +23,8 @@ def find_edition(pack_path: Path) -> Edition | None:
         return _read_edition(pack_path, status.st_size, status.st_mtime_ns)
     except FileNotFoundError:
         return None
-    except (BadZipFile, KeyError, ValidationError) as error:
-        logger.warning("Ignoring invalid pack %s: %s", pack_path, error)
+    except (BadZipFile, KeyError, OSError, ValidationError, zlib.error) as error:
+        logger.warning("Ignoring unreadable pack %s: %s", pack_path, error)
         return None
 
 

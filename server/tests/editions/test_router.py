@@ -5,7 +5,7 @@ from fastapi import FastAPI
 from fastapi.testclient import TestClient
 
 from journal_api.editions.files import write_atomically
-from journal_api.editions.pack import get_pack_path, serialize_pack
+from journal_api.editions.pack import MANIFEST_NAME, get_pack_path, serialize_pack
 from journal_api.editions.router import create_editions_router
 from tests.editions.factories import create_entry, create_scripture
 
@@ -80,6 +80,21 @@ def test_omits_a_truncated_pack_and_lists_the_others(client, pack_directory):
     (pack_directory / "en-kjv.zip").write_bytes(write_pack(pack_directory)[:100])
 
     assert list_ids(client) == ["ar-svd"]
+
+
+def test_omits_a_pack_with_corrupt_compressed_data(client, pack_directory):
+    content = bytearray(write_pack(pack_directory))
+    # The data follows the member's name, and 0xFF is a reserved deflate block type.
+    content[content.index(MANIFEST_NAME.encode()) + len(MANIFEST_NAME)] = 0xFF
+    (pack_directory / "en-kjv.zip").write_bytes(content)
+
+    assert list_ids(client) == []
+
+
+def test_omits_a_pack_that_cannot_be_opened(client, pack_directory):
+    (pack_directory / "en-kjv.zip").mkdir(parents=True)
+
+    assert list_ids(client) == []
 
 
 def test_serves_the_pack_with_its_hash_as_the_etag(client, pack_directory):
