@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-
 import type { ChapterRef } from '@/domain/scripture';
 
+import { useOpenAnchor } from './useOpenAnchor';
 import { useActiveEdition } from './usePreferences';
 
 /** Returns a function that opens the Reader at a printed chapter of the active edition. */
 export function useOpenChapter(): (printed: ChapterRef) => void {
-  const navigation = useNavigation();
+  const openAnchor = useOpenAnchor();
   const editionId = useActiveEdition().edition.id;
-  return ({ bookId, chapter }) => navigation.navigate('Reader', { bookId, chapter, editionId });
+  return ({ bookId, chapter }) => openAnchor({ bookId, chapter, verse: null, editionId });
 }

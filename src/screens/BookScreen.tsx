@@ -5,7 +5,7 @@ import { ChapterGrid } from '@/components/books/ChapterGrid';
 import { ProgressSummary } from '@/components/books/ProgressSummary';
 import { QueryFallback } from '@/components/books/QueryFallback';
 import { MissingContent, UnknownContent } from '@/components/books/UnavailableContent';
-import { Card } from '@/components/Card';
+import { Card, PressableCard } from '@/components/Card';
 import { EditionChip } from '@/components/editions/EditionChip';
 import { Header } from '@/components/Header';
 import { ScrollScreen } from '@/components/Screen';
@@ -47,21 +47,33 @@ export function BookScreen({ navigation, route }: StackScreenProps<'Book'>): Rea
 
   const { readChapterKeys } = progressQuery.data;
   const unreadChapters = chapters.filter((chapter) => !readChapterKeys.has(toChapterKey(chapter)));
-  const nextChapter = unreadChapters[0]?.chapter;
+  const [nextChapter] = unreadChapters;
   const readCount = chapters.length - unreadChapters.length;
+  const title = t('bible.chaptersRead', { readCount, count: chapters.length });
+  const subtitle = nextChapter
+    ? t('bible.book.nextUp', { chapter: nextChapter.chapter })
+    : t('bible.book.finished');
+  const summary = (
+    <ProgressSummary
+      counts={{ readCount, chapterCount: chapters.length }}
+      title={title}
+      subtitle={subtitle}
+      hasChevron={nextChapter !== undefined}
+    />
+  );
   return (
     <ScrollScreen header={header}>
-      <Card>
-        <ProgressSummary
-          counts={{ readCount, chapterCount: chapters.length }}
-          title={t('bible.chaptersRead', { readCount, count: chapters.length })}
-          subtitle={nextChapter ? t('bible.book.nextUp', { chapter: nextChapter }) : t('bible.book.finished')}
-        />
-      </Card>
+      {nextChapter ? (
+        <PressableCard label={[title, subtitle].join(', ')} onPress={() => openChapter(nextChapter)}>
+          {summary}
+        </PressableCard>
+      ) : (
+        <Card>{summary}</Card>
+      )}
       <ChapterGrid
         chapters={chapters}
         readChapterKeys={readChapterKeys}
-        currentChapter={nextChapter}
+        currentChapter={nextChapter?.chapter}
         onSelect={(chapter) => openChapter({ bookId: book.id, chapter })}
       />
     </ScrollScreen>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryFallback } from '@/components/books/QueryFallback';
+import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { MilestonesCard } from '@/components/progress/MilestonesCard';
 import { PercentBar } from '@/components/progress/PercentBar';
@@ -16,9 +17,10 @@ import { useActiveEdition } from '@/hooks/usePreferences';
 import { useJournalStatistics, useReadingProgress } from '@/hooks/useStatistics';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import { useToday } from '@/hooks/useToday';
+import type { TabScreenProps } from '@/navigation/routes';
 import { listReadingDays } from '@/services/readingHistory';
 
-export function ProgressScreen(): ReactNode {
+export function ProgressScreen({ navigation }: TabScreenProps<'Progress'>): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const active = useActiveEdition();
@@ -60,6 +62,12 @@ export function ProgressScreen(): ReactNode {
             <PercentBar key={counts.section} name={t(`app.sections.${counts.section}`)} counts={counts} />
           ))}
       </ProgressCard>
+      <Button
+        variant="secondary"
+        icon="book-open"
+        label={t('bible.progress.byBook')}
+        onPress={() => navigation.navigate('Bible', { segment: 'books' })}
+      />
     </ScrollScreen>
   );
 }

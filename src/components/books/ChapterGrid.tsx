@@ -86,5 +86,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.primary,
     backgroundColor: colors.primaryTint,
   },
-  check: { position: 'absolute', top: SPACING.xs, end: SPACING.xs },
+  check: { position: 'absolute', top: '7%', end: '10%' },
 }));

@@ -6,16 +6,18 @@ import type { ChapterCounts } from '@/domain/bookProgress';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 import { ProgressRing } from '../ProgressRing';
 
 interface ProgressSummaryProps {
   counts: ChapterCounts;
   title: string;
   subtitle: string;
+  hasChevron?: boolean;
 }
 
 /** The ring and two lines that head a book or a plan. */
-export function ProgressSummary({ counts, title, subtitle }: ProgressSummaryProps): ReactNode {
+export function ProgressSummary({ counts, title, subtitle, hasChevron }: ProgressSummaryProps): ReactNode {
   const { formatPercent } = useFormatters();
   const progress = counts.readCount / counts.chapterCount;
   return (
@@ -32,6 +34,7 @@ export function ProgressSummary({ counts, title, subtitle }: ProgressSummaryProp
           {subtitle}
         </AppText>
       </View>
+      {hasChevron && <Icon name="chevron-right" color="textMuted" />}
     </View>
   );
 }

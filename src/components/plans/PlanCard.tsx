@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/design';
-import { findMissingTestament, listPlanChapters, type StartedPlan } from '@/domain/readingPlans';
+import { findMissingTestament, listPlanChapters, PLANS, type StartedPlan } from '@/domain/readingPlans';
 import type { PlanId } from '@/domain/records';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useActiveEdition } from '@/hooks/usePreferences';
@@ -56,17 +56,24 @@ export function AvailablePlanCard({ planId }: { planId: PlanId }): ReactNode {
   const { outline } = useActiveEdition();
   const missingTestament = findMissingTestament(planId, outline);
   const tone = missingTestament ? 'neutral' : 'primary';
-  const detail = missingTestament
-    ? t(`bible.plans.needs.${missingTestament}`)
-    : t('bible.chapterCount', { count: listPlanChapters(planId, outline).length });
+  const details = missingTestament
+    ? [t(`bible.plans.needs.${missingTestament}`)]
+    : [
+        t('bible.dayCount', { count: PLANS[planId].dayCount }),
+        t('bible.chapterCount', { count: listPlanChapters(planId, outline).length }),
+      ];
   return (
     <PlanCard
       planId={planId}
       subtitle={t(`bible.plans.descriptions.${planId}`)}
-      detail={detail}
+      detail={details.join(', ')}
       tile={{ icon: PLAN_ICONS[planId], tone }}
     >
-      <Pill label={detail} tone={tone} />
+      <View style={styles.pills}>
+        {details.map((detail) => (
+          <Pill key={detail} label={detail} tone={tone} />
+        ))}
+      </View>
     </PlanCard>
   );
 }
@@ -95,5 +102,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: SPACING.md },
   body: { flex: 1, gap: SPACING.xxs },
   detail: { gap: SPACING.xs, marginTop: SPACING.sm },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   chevron: { alignSelf: 'center' },
 });

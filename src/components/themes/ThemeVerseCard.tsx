@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSetFavorites } from '@/hooks/useFavorites';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenAnchor } from '@/hooks/useOpenAnchor';
 import type { ThemeVerse } from '@/services/themes';
 
 import { Button } from '../Button';
@@ -16,7 +16,7 @@ interface ThemeVerseCardProps {
 
 export function ThemeVerseCard({ verse: { ref, passage }, isSaved }: ThemeVerseCardProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openAnchor = useOpenAnchor();
   const setFavorites = useSetFavorites();
   const reference = useFormatters().formatReference(passage);
   const actions = (
@@ -26,7 +26,7 @@ export function ThemeVerseCard({ verse: { ref, passage }, isSaved }: ThemeVerseC
         icon="book-open"
         label={t('bible.themes.readInContext')}
         accessibilityLabel={t('bible.themes.readReferenceInContext', { reference })}
-        onPress={() => navigation.navigate('Reader', { ...ref, shouldFlash: true })}
+        onPress={() => openAnchor(ref)}
       />
       <Button
         variant={isSaved ? 'secondary' : 'text'}

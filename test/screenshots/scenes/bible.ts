@@ -1,13 +1,41 @@
 import type { Scene } from '../scene';
 
-const MILLISECONDS_PER_DAY = 86_400_000;
+const findButton = (page, name) => page.getByRole('button', { name }).locator('visible=true').first();
 
-const pressButton = (page, name) =>
-  page.getByRole('button', { name }).locator('visible=true').first().click();
+function shiftClock(page, dayCount) {
+  return page.evaluate((offset) => {
+    const getNow = Date.now;
+    Date.now = () => getNow() + offset;
+  }, dayCount * 86_400_000);
+}
 
 async function startPlan(page, t) {
-  await pressButton(page, t('bible.plans.start'));
-  await page.getByRole('button', { name: t('bible.plans.stop') }).waitFor();
+  await findButton(page, t('bible.plans.start')).click();
+  await findButton(page, t('bible.plans.stop')).waitFor();
+}
+
+/** The demo's reading of the last ten days then counts toward the plan. */
+async function startPlanTenDaysAgo(page, t) {
+  await shiftClock(page, -10);
+  await startPlan(page, t);
+  await shiftClock(page, 10);
+}
+
+async function openTab(page, t, ...nameKeys) {
+  for (const nameKey of nameKeys) await page.getByRole('tab', { name: t(nameKey) }).click();
+}
+
+function createNewTestamentScene(name, ...tabNameKeys): Scene {
+  return {
+    name,
+    path: '/settings/editions',
+    demo: 'empty',
+    extraEditionIds: ['hr-kok'],
+    async prepare(page, t) {
+      await page.getByRole('radio', { name: /^Knjiga o Kristu/ }).click();
+      await openTab(page, t, ...tabNameKeys);
+    },
+  };
 }
 
 export const SCENES: Scene[] = [
@@ -24,33 +52,50 @@ export const SCENES: Scene[] = [
   {
     name: 'progress-sections',
     path: '/progress',
-    prepare: (page, t) => page.getByText(t('app.sections.revelation')).scrollIntoViewIfNeeded(),
+    prepare: (page, t) => findButton(page, t('bible.progress.byBook')).scrollIntoViewIfNeeded(),
   },
+  {
+    name: 'book-next-chapter',
+    path: '/book/PSA',
+    prepare: (page, t) =>
+      findButton(page, t('bible.book.chapter', { chapter: 120 })).scrollIntoViewIfNeeded(),
+  },
+  { name: 'plan-behind', path: '/plan/psalms_proverbs_60', prepare: startPlanTenDaysAgo },
   { name: 'progress-empty', path: '/progress', demo: 'empty' },
   { name: 'plan-started', path: '/plan/gospels_30', demo: 'empty', prepare: startPlan },
+  {
+    name: 'plan-ticked',
+    path: '/plan/gospels_30',
+    demo: 'empty',
+    async prepare(page, t) {
+      await startPlan(page, t);
+      await page.getByRole('button').last().click();
+      await findButton(page, t('reader.markRead')).click();
+      await findButton(page, t('common.back')).click();
+    },
+  },
   {
     name: 'plans-started',
     path: '/plan/gospels_30',
     demo: 'empty',
     async prepare(page, t) {
       await startPlan(page, t);
-      await pressButton(page, t('common.back'));
-      await page.getByRole('tab', { name: t('app.tabs.bible') }).click();
-      await page.getByRole('tab', { name: t('bible.segments.plans') }).click();
+      await findButton(page, t('common.back')).click();
+      await openTab(page, t, 'app.tabs.bible', 'bible.segments.plans');
     },
   },
   {
-    name: 'plan-behind',
-    path: '/plan/psalms_proverbs_60',
+    name: 'plan-on-today',
+    path: '/plan/gospels_30',
     demo: 'empty',
     async prepare(page, t) {
       await startPlan(page, t);
-      await page.evaluate((offset) => {
-        const getNow = Date.now;
-        Date.now = () => getNow() + offset;
-        document.dispatchEvent(new Event('visibilitychange'));
-      }, 3 * MILLISECONDS_PER_DAY);
-      await page.getByRole('button', { name: t('bible.plans.reschedule') }).waitFor();
+      await findButton(page, t('common.back')).click();
+      await openTab(page, t, 'app.tabs.today');
+      await findButton(page, t('bible.plans.names.gospels_30')).scrollIntoViewIfNeeded();
     },
   },
+  createNewTestamentScene('books-new-testament', 'app.tabs.bible'),
+  createNewTestamentScene('plans-new-testament', 'app.tabs.bible', 'bible.segments.plans'),
+  createNewTestamentScene('progress-new-testament', 'app.tabs.progress'),
 ];
