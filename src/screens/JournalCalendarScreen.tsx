@@ -1,7 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
@@ -46,12 +45,12 @@ export function JournalCalendarScreen({ navigation }: StackScreenProps<'JournalC
       )}
       {data?.entries.length === 0 && <EmptyState title={t('journal.calendar.empty')} />}
       {data && data.entries.length > 0 && (
-        <View>
+        <>
           <SectionHeading title={t('journal.list.reflectionCount', { count: data.entries.length })} />
           {data.entries.map((entry) => (
             <JournalEntryRow key={entry.reflection.item.id} entry={entry} />
           ))}
-        </View>
+        </>
       )}
     </ScrollScreen>
   );

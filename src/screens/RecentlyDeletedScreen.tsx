@@ -1,14 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { Header } from '@/components/Header';
 import { DeletedItemCard } from '@/components/journal/DeletedItemCard';
-import { Screen, ScrollScreen, useListContentStyle } from '@/components/Screen';
-import { SkeletonList } from '@/components/Skeleton';
+import { PagedCardList } from '@/components/PagedCardList';
+import { Screen } from '@/components/Screen';
+import { SPACING } from '@/constants/design';
 import { RETENTION_DAYS } from '@/constants/limits';
 import { getEditionsKey, useActiveEdition } from '@/hooks/usePreferences';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
@@ -22,16 +22,14 @@ import { recordStreakMilestones } from '@/services/milestones';
 export function RecentlyDeletedScreen({ navigation }: StackScreenProps<'RecentlyDeleted'>): ReactNode {
   const { t } = useTranslation();
   const active = useActiveEdition();
-  const contentStyle = useListContentStyle();
   const runWrite = useWrite();
   const deleteWithUndo = useDeleteWithUndo();
   const showToast = useToast();
-  const { data, isPending, isError, isSuccess, refetch } = useStoreQuery(
+  const { data, isError, refetch } = useStoreQuery(
     ['deletedItems', useToday(), getEditionsKey(active)],
     ['reflection', 'note', 'textVersion'],
     (services) => listDeletedItems(services, active),
   );
-  const header = <Header title={t('journal.deleted.title')} onBack={() => navigation.goBack()} />;
   const explanation = t('journal.deleted.explanation', { count: RETENTION_DAYS });
 
   function handleRestore(item: RestorableRecord): Promise<boolean> {
@@ -42,36 +40,30 @@ export function RecentlyDeletedScreen({ navigation }: StackScreenProps<'Recently
     });
   }
 
-  if (isError || !data?.length) {
-    return (
-      <ScrollScreen header={header}>
-        {isPending && <SkeletonList rowCount={3} />}
-        {isError && <ErrorState onRetry={refetch} />}
-        {isSuccess && (
-          <EmptyState
-            title={t('journal.deleted.empty')}
-            message={explanation}
-            action={{ label: t('journal.goBack'), variant: 'secondary', onPress: () => navigation.goBack() }}
-          />
-        )}
-      </ScrollScreen>
-    );
-  }
   return (
-    <Screen header={header}>
-      <FlashList
-        data={data}
-        keyExtractor={({ item }) => item.id}
-        renderItem={({ item: deletedItem }) => (
+    <Screen header={<Header title={t('journal.deleted.title')} onBack={() => navigation.goBack()} />}>
+      <PagedCardList
+        // The retention period bounds the list, so it is one page.
+        list={{ items: data, isError, loadMore: () => undefined, retry: () => void refetch() }}
+        getKey={({ item }) => item.id}
+        renderItem={(deletedItem) => (
           <DeletedItemCard
             deletedItem={deletedItem}
             onRestore={() => void handleRestore(deletedItem.item)}
             onDiscard={() => void deleteWithUndo([deletedItem.item], t('journal.versions.discarded'))}
           />
         )}
-        ListHeaderComponent={<Banner message={explanation} />}
-        contentContainerStyle={contentStyle}
+        header={data?.length ? <Banner message={explanation} style={styles.banner} /> : undefined}
+        emptyState={
+          <EmptyState
+            title={t('journal.deleted.empty')}
+            message={explanation}
+            action={{ label: t('journal.goBack'), variant: 'secondary', onPress: () => navigation.goBack() }}
+          />
+        }
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ banner: { marginTop: SPACING.sm, marginBottom: SPACING.md } });

@@ -17,8 +17,8 @@ import { ScrollScreen } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SPACING } from '@/constants/design';
 import { RETENTION_DAYS } from '@/constants/limits';
-import { toVerseRef } from '@/domain/scripture';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenAnchor } from '@/hooks/useOpenAnchor';
 import { getEditionsKey, useActiveEdition } from '@/hooks/usePreferences';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import { useDeleteWithUndo } from '@/hooks/useWrite';
@@ -43,6 +43,7 @@ export function ReflectionScreen({ navigation, route }: StackScreenProps<'Reflec
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const active = useActiveEdition();
+  const openAnchor = useOpenAnchor();
   const deleteWithUndo = useDeleteWithUndo();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { localDate } = route.params;
@@ -101,7 +102,7 @@ export function ReflectionScreen({ navigation, route }: StackScreenProps<'Reflec
         isCompact
         icon="book-open"
         label={t('journal.readInContext')}
-        onPress={() => navigation.navigate('Reader', { ...toVerseRef(reflection), shouldFlash: true })}
+        onPress={() => openAnchor(reflection)}
         style={styles.contextButton}
       />
       <ConfirmSheet

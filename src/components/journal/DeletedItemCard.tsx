@@ -77,7 +77,7 @@ export function DeletedItemCard({ deletedItem, onRestore, onDiscard }: DeletedIt
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, marginTop: SPACING.md },
+  card: { gap: SPACING.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },

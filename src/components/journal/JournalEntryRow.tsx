@@ -33,4 +33,4 @@ export function JournalEntryRow({ entry }: { entry: JournalEntry }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { gap: SPACING.sm, paddingTop: SPACING.md } });
+const styles = StyleSheet.create({ row: { gap: SPACING.sm } });

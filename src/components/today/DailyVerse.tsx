@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import type { ProseVariant } from '@/constants/fonts';
 import { toVerseRef, type VerseRef } from '@/domain/scripture';
 import { useIsVerseSaved, useSetFavorites } from '@/hooks/useFavorites';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenAnchor } from '@/hooks/useOpenAnchor';
 import type { Located } from '@/services/passages';
 
 import { AppText } from '../AppText';
@@ -27,7 +27,7 @@ function getVerseVariant(text: string): ProseVariant {
 
 export function DailyVerse({ verse: { item, passage, reference } }: { verse: Located<VerseRef> }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openAnchor = useOpenAnchor();
   const referenceLabel = useFormatters().formatReference(reference);
   const ref = toVerseRef(item);
   const isSaved = useIsVerseSaved([ref])(ref);
@@ -55,7 +55,7 @@ export function DailyVerse({ verse: { item, passage, reference } }: { verse: Loc
           variant="onArtwork"
           icon="book-open"
           label={t('journal.readInContext')}
-          onPress={() => navigation.navigate('Reader', { ...ref, shouldFlash: true })}
+          onPress={() => openAnchor(ref)}
         />
         <Button
           variant="onArtwork"
