@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { addLocalMonths, getMonthEnd, listMonthWeeks, listWeekDates } from './calendar';
+import { addLocalMonths, getMonthEnd, listMonthWeeks, listWeekEndingOn } from './calendar';
 import { listLocalDates, parseLocalDate } from './localDate';
 
-it('starts the week on the given weekday', () => {
-  expect(listWeekDates('2027-01-10', 1)).toEqual(listLocalDates('2027-01-04', 7));
+it('lists the seven days that end on a date', () => {
+  expect(listWeekEndingOn('2027-01-10')).toEqual(listLocalDates('2027-01-04', 7));
 });
 
 it('ends February on the 29th in a leap year', () => {

@@ -2,9 +2,8 @@ import type { Day } from 'date-fns';
 import { addMonths } from 'date-fns/addMonths';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
-import { startOfWeek } from 'date-fns/startOfWeek';
 
-import { listLocalDates, type LocalDate, parseLocalDate, toLocalDate } from './localDate';
+import { addLocalDays, listLocalDates, type LocalDate, parseLocalDate, toLocalDate } from './localDate';
 
 const DAYS_IN_WEEK = 7;
 
@@ -25,8 +24,8 @@ export function addLocalMonths(localDate: LocalDate, monthCount: number): LocalD
   return toLocalDate(addMonths(parseLocalDate(localDate), monthCount));
 }
 
-export function listWeekDates(localDate: LocalDate, weekStartsOn: Day): LocalDate[] {
-  return listLocalDates(toLocalDate(startOfWeek(parseLocalDate(localDate), { weekStartsOn })), DAYS_IN_WEEK);
+export function listWeekEndingOn(lastDate: LocalDate): LocalDate[] {
+  return listLocalDates(addLocalDays(lastDate, 1 - DAYS_IN_WEEK), DAYS_IN_WEEK);
 }
 
 /** Returns whole weeks, so the first and the last may include dates of the adjacent months. */

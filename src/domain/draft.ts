@@ -8,8 +8,8 @@ export interface Draft {
   recordId: string;
   subject: TextSubject;
   text: string;
-  /** The `updatedAt` of the record when the editing began, or null when there was no live record. */
-  baseUpdatedAt: number | null;
+  /** The record when the editing began, or null when none was live. Two devices can stamp the same `updatedAt`. */
+  base: { updatedAt: number; text: string } | null;
 }
 
 export function getNewNoteDraftId(anchor: Anchor): string {

@@ -21,8 +21,10 @@ export function CelebrationScreen({ navigation }: StackScreenProps<'Celebration'
   const insets = useSafeAreaInsets();
   const { formatNumber } = useFormatters();
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <SunriseArtwork />
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <View style={styles.sky}>
+        <SunriseArtwork />
+      </View>
       <ScrollView contentContainerStyle={styles.content}>
         <SunMedal text={formatNumber(STREAK_TARGETS.streak_100)} />
         <View style={styles.message}>
@@ -47,7 +49,9 @@ export function CelebrationScreen({ navigation }: StackScreenProps<'Celebration'
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  screen: { flex: 1, paddingBottom: SIZE.artworkHorizon, backgroundColor: colors.artworkSkyTop },
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.artworkSkyTop },
+  // The medal is the sun here, so the artwork's own sun and hills lie below the screen.
+  sky: { position: 'absolute', top: 0, start: 0, end: 0, bottom: -2 * SIZE.artworkHorizon },
   content: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
@@ -9,7 +8,6 @@ import { JournalEntryRow } from '@/components/journal/JournalEntryRow';
 import { WeekStrip } from '@/components/journal/WeekStrip';
 import { PagedCardList } from '@/components/PagedCardList';
 import { Screen } from '@/components/Screen';
-import { SPACING } from '@/constants/design';
 import type { LocalDate } from '@/domain/localDate';
 import { getEditionsKey, useActiveEdition } from '@/hooks/usePreferences';
 import { usePagedStoreQuery } from '@/hooks/useStoreQuery';
@@ -61,15 +59,9 @@ export function JournalScreen({ navigation }: TabScreenProps<'Journal'>): ReactN
         getKey={({ reflection }) => reflection.item.id}
         getItemType={({ monthCount }) => (monthCount === undefined ? 'entry' : 'monthStart')}
         renderItem={(entry) => <JournalEntryRow entry={entry} />}
-        header={
-          <View style={styles.week}>
-            <WeekStrip />
-          </View>
-        }
+        header={<WeekStrip entries={list.items ?? []} />}
         emptyState={emptyState}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ week: { paddingTop: SPACING.sm, paddingBottom: SPACING.md } });

@@ -88,7 +88,7 @@ export function NoteEditorScreen({ navigation, route }: StackScreenProps<'NoteEd
   );
   if (query.data) {
     const { draft } = query.data;
-    const key = `${draft.id}:${draft.baseUpdatedAt}`;
+    const key = `${draft.id}:${draft.base?.updatedAt}`;
     return <NoteEditor key={key} session={query.data} onReload={() => void query.refetch()} />;
   }
   const missingItem = noteId === undefined ? 'missingPassage' : 'missingNote';

@@ -38,6 +38,20 @@ describe('saveDraft', () => {
     expect(await device.services.store.records.countStored('textVersion')).toBe(0);
   });
 
+  it('keeps text that arrived with the same updatedAt as the draft’s base', async () => {
+    const device = await createDevice();
+    const { id } = await addReflection(device, TODAY);
+    const draft = await openDraft(device);
+    const stored = await device.services.store.records.findStored('reflection', id);
+    await device.services.store.transact((transaction) =>
+      transaction.putStoredRecord({ ...stored, record: { ...stored.record, answer: 'From tablet' } }),
+    );
+
+    await saveDraft(device.services, { ...draft, text: 'From phone' });
+
+    expect(await device.listRecords('textVersion')).toMatchObject([{ text: 'From tablet' }]);
+  });
+
   it('leaves the record untouched when the text is the same', async () => {
     const device = await createDevice();
     const reflection = await addReflection(device, TODAY, { answer: 'Same' });

@@ -74,7 +74,7 @@ describe('drafts', () => {
     await enterDraft('Half a thought');
 
     await press('Discard draft');
-    await press('Discard');
+    await press('Erase draft');
 
     expect(await screen.findByRole('button', { name: 'Answer' })).toBeVisible();
     expect(await listDrafts(device)).toEqual([]);

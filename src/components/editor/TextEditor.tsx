@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, TextInput } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { scaleSize, SPACING } from '@/constants/design';
+import { BORDER_WIDTH, scaleSize, SPACING } from '@/constants/design';
 import { findTextProblem } from '@/domain/text';
 import type { DraftEditor } from '@/hooks/useDraftEditor';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
@@ -135,7 +135,11 @@ export function TextEditor(props: TextEditorProps): ReactNode {
         title={t('journal.editor.discardTitle')}
         message={t('journal.editor.discardMessage')}
         actions={[
-          { label: t('journal.discard'), variant: 'destructive', onPress: () => void handleDiscard() },
+          {
+            label: t('journal.editor.eraseDraft'),
+            variant: 'destructive',
+            onPress: () => void handleDiscard(),
+          },
         ]}
         cancelLabel={t('journal.editor.keepWriting')}
         onClose={() => setIsConfirmingDiscard(false)}
@@ -149,5 +153,5 @@ const useStyles = createStyleHook(({ colors }) => ({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg + SPACING.xs },
   field: { minHeight: MIN_FIELD_HEIGHT, padding: 0, color: colors.text, textAlignVertical: 'top' },
-  footer: { backgroundColor: colors.surface },
+  footer: { borderTopWidth: BORDER_WIDTH.thin, borderColor: colors.border, backgroundColor: colors.surface },
 }));

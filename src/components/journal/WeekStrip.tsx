@@ -2,27 +2,29 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/design';
-import { listWeekDates } from '@/domain/calendar';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useStoreQuery } from '@/hooks/useStoreQuery';
+import { listWeekEndingOn } from '@/domain/calendar';
 import { useToday } from '@/hooks/useToday';
-import { listAnsweredDates } from '@/services/journal/reflections';
+import type { JournalEntry } from '@/services/journal/reflections';
 
 import { Card } from '../Card';
 import { DayGrid } from './DayGrid';
 
-export function WeekStrip(): ReactNode {
-  const week = listWeekDates(useToday(), useFormatters().firstWeekday);
-  const { data = [] } = useStoreQuery(['answeredDates', week], ['reflection'], (services) =>
-    listAnsweredDates(services, week),
-  );
+/** The last seven days. A calendar week would hide the streak on its first day. */
+export function WeekStrip({ entries }: { entries: readonly JournalEntry[] }): ReactNode {
+  const week = listWeekEndingOn(useToday());
   return (
     <Card style={styles.card}>
-      <DayGrid weeks={[week]} answeredDates={data} />
+      <DayGrid weeks={[week]} answeredDates={entries.map(({ reflection }) => reflection.item.localDate)} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  card: {
+    marginTop: SPACING.sm,
+    marginBottom: SPACING.md,
+    paddingHorizontal: SPACING.xs,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
 });

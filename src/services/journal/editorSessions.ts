@@ -36,16 +36,16 @@ function findExistingContent(
     if (draft?.subject.type === type) return { draft, record };
     if (!record) return null;
     const { id, updatedAt } = record;
-    const subject = getTextSubject(record);
+    const text = getRecordText(record);
     return {
-      draft: { id, recordId: id, subject, text: getRecordText(record), baseUpdatedAt: updatedAt },
+      draft: { id, recordId: id, subject: getTextSubject(record), text, base: { updatedAt, text } },
       record,
     };
   });
 }
 
 function createEmptyContent(id: string, recordId: string, subject: TextSubject): SessionContent {
-  return { draft: { id, recordId, subject, text: '', baseUpdatedAt: null }, record: null };
+  return { draft: { id, recordId, subject, text: '', base: null }, record: null };
 }
 
 async function createSession(

@@ -84,12 +84,6 @@ export async function findReflection(
   return reflection && (await locateAnchors(services, installedEditions, [reflection]))[0]!;
 }
 
-/** Returns those of `dates` that have a reflection. */
-export async function listAnsweredDates({ store }: Services, dates: LocalDate[]): Promise<LocalDate[]> {
-  const reflections = await store.records.listLive('reflection', Q.where('local_date', Q.oneOf(dates)));
-  return reflections.map(({ localDate }) => localDate);
-}
-
 /** Returns the first and the last month among the reflections and `today`. */
 export async function getJournalMonthRange(
   { store }: Services,

@@ -35,6 +35,11 @@ async function putText(
   else await transaction.saveRecord('reflection', recordId, { ...subject, answer: text, createdAt });
 }
 
+/** A delete also advances `updatedAt`, so it counts as a change. */
+function hasChangedSince(record: TextRecord, { base }: Draft): boolean {
+  return record.updatedAt !== base?.updatedAt || getRecordText(record) !== base.text;
+}
+
 /** Stores the draft as its record and removes it, in one transaction. `isNew` means that no record was live. */
 export async function saveDraft(services: Services, draft: Draft): Promise<{ isNew: boolean }> {
   const problem = findTextProblem(draft.text);
@@ -48,10 +53,7 @@ export async function saveDraft(services: Services, draft: Draft): Promise<{ isN
     const isSameText = previous !== null && getRecordText(previous) === text;
     if (isLive && isSameText) return { isNew: false };
 
-    // A delete also advances `updatedAt`, so deleted text is always retained.
-    if (previous && !isSameText && previous.updatedAt !== draft.baseUpdatedAt) {
-      await retainText(transaction, previous);
-    }
+    if (previous && !isSameText && hasChangedSince(previous, draft)) await retainText(transaction, previous);
     await putText(transaction, { ...draft, text }, isLive ? previous.createdAt : transaction.now);
     return { isNew: !isLive };
   });

@@ -35,6 +35,7 @@ export const SCENES: Scene[] = [
   { name: 'reflect-empty', path: `/reflect/${TODAY}`, hasReadStates: true },
   { name: 'note-chapter', path: '/note/PSA/23' },
   { name: 'note-missing', path: '/note/PSA/999' },
+  { name: 'note-verse', path: '/note/JHN/3?verse=16' },
   { name: 'recently-deleted-empty', path: '/settings/recently-deleted', hasReadStates: true },
   { name: 'today-answered', path: `/reflect/${TODAY}`, prepare: answer },
   {
