@@ -2,19 +2,21 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_FONT_SCALE, scaleSize, SPACING } from '@/constants/design';
+import { MAX_FONT_SCALE, scaleSize, SIZE, SPACING } from '@/constants/design';
 import { FONT_FAMILY } from '@/constants/fonts';
 import { CODE_LENGTH, parseCode } from '@/domain/signInInput';
 import { useCountdown } from '@/hooks/useCountdown';
 import type { SentCode, SignIn } from '@/hooks/useSignIn';
 import { hasErrorCode } from '@/services/api/sendRequest';
 
+import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { TextField } from '../TextField';
 import { RequestNotice } from './RequestNotice';
 import { Introduction } from './Introduction';
 
 const RESEND_DELAY_MS = 30_000;
+const CODE_PLACEHOLDER = '•'.repeat(CODE_LENGTH);
 const CODE_FONT_SIZE = scaleSize(28);
 const CODE_FIELD_HEIGHT = scaleSize(64);
 
@@ -47,6 +49,7 @@ export function CodeStep({ signIn, sentCode }: { signIn: SignIn; sentCode: SentC
         hint={t('account.code.hint')}
         error={isCodeRefused ? t('account.errors.invalidCode') : null}
         value={code}
+        placeholder={CODE_PLACEHOLDER}
         direction="ltr"
         inputMode="numeric"
         autoComplete="one-time-code"
@@ -64,17 +67,21 @@ export function CodeStep({ signIn, sentCode }: { signIn: SignIn; sentCode: SentC
         onPress={() => signIn.submitCode(sentCode.email, code)}
       />
       <View>
-        <Button
-          variant="text"
-          label={
-            resendSeconds > 0
-              ? t('account.code.resendIn', { count: resendSeconds })
-              : t('account.code.resend')
-          }
-          isBusy={signIn.isSending}
-          isDisabled={resendSeconds > 0 || signIn.isVerifying}
-          onPress={() => signIn.sendCode(sentCode.email)}
-        />
+        {resendSeconds > 0 ? (
+          <View style={styles.countdown}>
+            <AppText variant="bodySmall" color="textMuted" align="center">
+              {t('account.code.resendIn', { count: resendSeconds })}
+            </AppText>
+          </View>
+        ) : (
+          <Button
+            variant="text"
+            label={t('account.code.resend')}
+            isBusy={signIn.isSending}
+            isDisabled={signIn.isVerifying}
+            onPress={() => signIn.sendCode(sentCode.email)}
+          />
+        )}
         <Button
           variant="text"
           label={t('account.code.changeEmail')}
@@ -87,6 +94,7 @@ export function CodeStep({ signIn, sentCode }: { signIn: SignIn; sentCode: SentC
 }
 
 const styles = StyleSheet.create({
+  countdown: { minHeight: SIZE.touchTarget, justifyContent: 'center' },
   code: {
     minHeight: CODE_FIELD_HEIGHT,
     fontFamily: FONT_FAMILY.sans.semibold,

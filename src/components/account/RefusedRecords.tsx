@@ -14,11 +14,13 @@ import { AppText } from '../AppText';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
 
-const EXCERPT_LENGTH = 80;
+const EXCERPT_LENGTH = 60;
 
 function createExcerpt(text: string): string {
   const characters = Array.from(text.replace(/\s+/g, ' '));
-  return characters.slice(0, EXCERPT_LENGTH).join('') + (characters.length > EXCERPT_LENGTH ? '…' : '');
+  return (
+    characters.slice(0, EXCERPT_LENGTH).join('').trimEnd() + (characters.length > EXCERPT_LENGTH ? '…' : '')
+  );
 }
 
 function RefusedRow({ record }: { record: SyncRecord }): ReactNode {
