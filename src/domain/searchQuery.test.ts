@@ -78,6 +78,10 @@ describe('rankText', () => {
     expect(getRank(input, text)).toBe(MATCH_RANKS.wordsWithProclitics);
   });
 
+  it('keeps the first rank for ordered words after a proclitic', () => {
+    expect(getRank('اله السلام', 'وَإِلَهُ ٱلسَّلَامِ')).toBe(MATCH_RANKS.wordsInOrder);
+  });
+
   it('does not take another Arabic letter for a proclitic', () => {
     expect(isMatch('رب', 'حَرْبٌ')).toBe(false);
   });

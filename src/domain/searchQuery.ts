@@ -29,7 +29,7 @@ interface SearchTerm {
 
 export interface SearchQuery {
   terms: SearchTerm[];
-  /** All of the words in their typed order, or null for a single term. */
+  /** The words in their typed order, with no leading space so that a proclitic may precede. Null for one term. */
   orderedWords: string | null;
 }
 
@@ -83,7 +83,7 @@ export function parseSearchQuery(input: string): SearchQuery {
   return {
     // The longest stem is usually the rarest.
     terms: terms.sort((first, second) => second.stem.length - first.stem.length),
-    orderedWords: terms.length > 1 ? padSearchText(normalizeSearchText(input)) : null,
+    orderedWords: terms.length > 1 ? `${normalizeSearchText(input)} ` : null,
   };
 }
 
@@ -110,8 +110,7 @@ export function rankText(paddedText: string, { terms, orderedWords }: SearchQuer
   for (let index = 0; index < terms.length && rank !== MATCH_RANKS.none; index += 1) {
     rank = Math.max(rank, rankTerm(paddedText, terms[index]!));
   }
-  const isInOrder =
-    rank === MATCH_RANKS.wholeWords && orderedWords !== null && paddedText.includes(orderedWords);
+  const isInOrder = rank < MATCH_RANKS.prefixes && orderedWords !== null && paddedText.includes(orderedWords);
   return isInOrder ? MATCH_RANKS.wordsInOrder : rank;
 }
 

@@ -62,11 +62,9 @@ export function PassageCard({
         {otherEdition && <Pill tone="neutral" icon="book" label={otherEdition.abbreviation} />}
         <View style={styles.details}>
           {tint && <View style={[styles.dot, { backgroundColor: colors.swatch[tint] }]} />}
-          {[colorName, caption].filter(Boolean).map((detail) => (
-            <AppText key={detail} variant="caption" color="textMuted">
-              {detail}
-            </AppText>
-          ))}
+          <AppText variant="caption" color="textMuted" style={styles.caption}>
+            {[colorName, caption].filter(Boolean).join(' · ')}
+          </AppText>
         </View>
       </View>
       {passage && note === undefined && (
@@ -124,12 +122,13 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   details: {
     flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: SPACING.xs + SPACING.xxs,
   },
+  caption: { flexShrink: 1 },
   dot: { width: ICON_SIZE.xs, height: ICON_SIZE.xs, borderRadius: RADIUS.full },
   tinted: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADIUS.pill },
   actions: {

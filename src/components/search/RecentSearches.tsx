@@ -14,6 +14,7 @@ import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
 
 const EXAMPLE_REFERENCE = { bookId: 'JHN', chapter: 3, verse: 16 };
+const NO_BREAK_SPACE = '\u00a0';
 
 /** Explains what can be typed until there are searches to repeat. */
 export function RecentSearches({ onSelect }: { onSelect: (search: string) => void }): ReactNode {
@@ -26,7 +27,9 @@ export function RecentSearches({ onSelect }: { onSelect: (search: string) => voi
     return (
       <EmptyState
         title={t('search.scripture.introTitle')}
-        message={t('search.scripture.introMessage', { reference: formatReference(EXAMPLE_REFERENCE) })}
+        message={t('search.scripture.introMessage', {
+          reference: formatReference(EXAMPLE_REFERENCE).replaceAll(' ', NO_BREAK_SPACE),
+        })}
       />
     );
   }

@@ -1,5 +1,7 @@
 import { MATCH_RANKS, rankText, type SearchQuery } from '@/domain/searchQuery';
 
+import { yieldToEventLoop } from '../yieldToEventLoop';
+
 const BATCH_SIZE = 500;
 /** One frame. After that long, the scan lets pending keystrokes run. */
 const MAX_BLOCKING_TIME_MS = 16;
@@ -14,7 +16,7 @@ export async function findMatches<Entry extends { paddedText: string }>(
   let resumeTime = performance.now();
   for (let start = 0; start < entries.length; start += BATCH_SIZE) {
     if (performance.now() - resumeTime > MAX_BLOCKING_TIME_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       resumeTime = performance.now();
     }
     if (signal?.aborted) return [];
