@@ -120,6 +120,18 @@ describe('Library', () => {
     expect(screen.queryByText(/not in your downloaded editions/)).toBeNull();
   });
 
+  it('shows a note as it was edited', async () => {
+    const device = await createDevice();
+    await addNote(device);
+    await launchApp(device, 'library?segment=notes');
+    await press('Edit the note on John 3:16');
+    fireEvent.changeText(await screen.findByLabelText('Your note'), 'A second thought');
+
+    await press('Save');
+
+    expect(await screen.findByRole('button', { name: /^John 3:16, .*A second thought/ })).toBeOnTheScreen();
+  });
+
   it('lists activity by day, newest first', async () => {
     const device = await createDevice();
     await addNote(device);

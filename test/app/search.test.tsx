@@ -232,6 +232,16 @@ describe('journal search', () => {
     expect(screen.getByRole('button', { name: /Morning prayer/ })).toBeOnTheScreen();
   });
 
+  it('drops a result that is edited to no longer match', async () => {
+    await searchOn((await createDeviceWithWriting()).device, 'cafe', 'journal/search');
+    await press(/Morning prayer/);
+    fireEvent.changeText(await screen.findByLabelText('Your note'), 'Evening prayer');
+
+    await press('Save');
+
+    expect(await screen.findByText('1 entry')).toBeOnTheScreen();
+  });
+
   it('omits deleted writing', async () => {
     const { device, note } = await createDeviceWithWriting();
     await deleteRecord(device, note);

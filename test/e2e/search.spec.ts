@@ -8,6 +8,22 @@ async function openSearch(page) {
   return page.getByRole('searchbox');
 }
 
+/** Playwright's touchscreen only taps. */
+async function swipeLeft(page, locator) {
+  const { x, y, width } = await locator.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, offset?) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offset ? [{ x: x + offset, y: y + 20 }] : [],
+    });
+  await dispatchTouch('touchStart', width - 20);
+  for (let offset = width - 40; offset > 20; offset -= 30) await dispatchTouch('touchMove', offset);
+  await dispatchTouch('touchEnd');
+}
+
+test.use({ hasTouch: true });
+
 test('opens a found verse in the Reader', async ({ page }) => {
   const searchBox = await openSearch(page);
   await searchBox.pressSequentially('shepherd want');
@@ -45,12 +61,8 @@ test('deletes a favorite with a swipe, and restores it', async ({ page }) => {
   await page.getByRole('tab', { name: 'Library' }).click();
   const firstCard = page.getByRole('button', { name: /\d+:\d+, \w+ \d+, \d{4}, / }).first();
   const card = page.getByRole('button', { name: await firstCard.getAttribute('aria-label') });
-  const { x, y, width } = await card.boundingBox();
 
-  await page.mouse.move(x + width - 20, y + 20);
-  await page.mouse.down();
-  await page.mouse.move(x + 20, y + 20, { steps: 12 });
-  await page.mouse.up();
+  await swipeLeft(page, card);
 
   await expect(card).toBeHidden();
   await page.getByRole('button', { name: 'Undo' }).click();

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RETENTION_DAYS } from '@/constants/limits';
 import { countDaysBetween, type LocalDate, parseLocalDate } from '@/domain/localDate';
 import type { Reflection } from '@/domain/records';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -15,6 +16,12 @@ import { SectionHeading } from '../SectionHeading';
 import { SwipeToDelete } from '../SwipeToDelete';
 import { ActivityRow } from './ActivityRow';
 import { LibraryEmptyState } from './LibraryEmptyState';
+
+const DELETED_MESSAGE_KEYS = {
+  chapterRead: 'search.library.readingRemoved',
+  reflection: 'journal.reflection.deleted',
+  note: 'journal.note.deleted',
+} as const;
 
 function DayHeading({ localDate }: { localDate: LocalDate }): ReactNode {
   const { t } = useTranslation();
@@ -38,7 +45,7 @@ export function ActivityFeed(): ReactNode {
 
   function deleteRecord(record: ActivityEntry['record']): void {
     setReflectionToDelete(null);
-    void deleteWithUndo([record], t(`search.library.deleted.${record.type}`));
+    void deleteWithUndo([record], t(DELETED_MESSAGE_KEYS[record.type]));
   }
 
   function renderRow(row: ActivityDay | ActivityEntry): ReactElement {
@@ -64,13 +71,12 @@ export function ActivityFeed(): ReactNode {
       />
       <ConfirmSheet
         isVisible={reflectionToDelete !== null}
-        title={t('search.library.confirmTitle')}
-        message={t('search.library.confirmMessage')}
+        title={t('journal.reflection.deleteTitle')}
+        message={t('journal.deleteMessage', { count: RETENTION_DAYS })}
         actions={[
           {
             label: t('common.delete'),
             variant: 'destructive',
-            icon: 'trash-2',
             onPress: () => reflectionToDelete && deleteRecord(reflectionToDelete),
           },
         ]}

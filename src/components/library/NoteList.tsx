@@ -25,7 +25,7 @@ export function NoteList(): ReactNode {
       getKey={({ item }) => item.id}
       emptyState={<LibraryEmptyState segment="notes" />}
       renderItem={({ item: note, reference, passage }) => (
-        <SwipeToDelete onDelete={() => void deleteWithUndo([note], t('search.library.deleted.note'))}>
+        <SwipeToDelete onDelete={() => void deleteWithUndo([note], t('journal.note.deleted'))}>
           {(actionProps) => (
             <PassageCard
               {...actionProps}

@@ -23,7 +23,7 @@ export function SavedVerseList({ type, color, emptyState }: SavedVerseListProps)
   const list = useSavedVerses(type, color);
   const openAnchor = useOpenAnchor();
   const deleteWithUndo = useDeleteWithUndo();
-  const deletedMessage = t(type === 'favorite' ? 'app.verseRemoved' : 'search.library.deleted.highlight');
+  const deletedMessage = t(type === 'favorite' ? 'app.verseRemoved' : 'search.library.highlightRemoved');
   return (
     <PagedCardList
       list={list}
