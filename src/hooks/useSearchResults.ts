@@ -29,6 +29,8 @@ interface SearchOptions<Entry, Item> {
 }
 
 export interface SearchResults<Item> extends PagedList<Item> {
+  /** False without a search, and during the first scan, which is too short for a loading state. */
+  isVisible: boolean;
   totalCount: number;
   /** Changes when `items` are the results of another search. */
   searchKey: string | undefined;
@@ -64,6 +66,7 @@ export function useSearchResults<Entry extends { paddedText: string }, Item>({
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
   return {
     items,
+    isVisible: text !== '' && (items !== undefined || isError || !index.isSuccess),
     totalCount: data?.pages[0]?.matches.length ?? 0,
     searchKey: data?.pages[0]?.searchKey,
     isError: isError || index.isError,

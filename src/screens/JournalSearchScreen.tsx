@@ -22,6 +22,7 @@ export function JournalSearchScreen(): ReactNode {
     <SearchLayout
       label={t('search.journal.label')}
       input={input}
+      areResultsVisible={results.isVisible}
       filters={
         <FilterChipRow label={t('search.journal.typeFilter')}>
           {TYPE_FILTERS.map((type) => (

@@ -54,6 +54,7 @@ export function SearchScreen(): ReactNode {
     <SearchLayout
       label={t('search.scripture.label')}
       input={input}
+      areResultsVisible={results.isVisible}
       onSubmit={submitSearch}
       filters={<ScopeFilter scope={scope} onChange={setScope} />}
       introduction={<RecentSearches onSelect={input.setText} />}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -17,7 +17,11 @@ const EXAMPLE_REFERENCE = { bookId: 'JHN', chapter: 3, verse: 16 };
 const NO_BREAK_SPACE = '\u00a0';
 
 /** Explains what can be typed until there are searches to repeat. */
-export function RecentSearches({ onSelect }: { onSelect: (search: string) => void }): ReactNode {
+export const RecentSearches = memo(function RecentSearches({
+  onSelect,
+}: {
+  onSelect: (search: string) => void;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatReference } = useFormatters();
   const runWrite = useWrite();
@@ -48,7 +52,7 @@ export function RecentSearches({ onSelect }: { onSelect: (search: string) => voi
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   clear: { alignSelf: 'center', marginTop: SPACING.sm },

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -18,7 +18,8 @@ interface ScopeFilterProps {
   onChange: (scope: SearchScope) => void;
 }
 
-export function ScopeFilter({ scope, onChange }: ScopeFilterProps): ReactNode {
+/** Memoized, so that a keystroke does not build the chips of every book again. */
+export const ScopeFilter = memo(function ScopeFilter({ scope, onChange }: ScopeFilterProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatters();
   const bookIds = [...useActiveEdition().outline.books.keys()];
@@ -92,7 +93,7 @@ export function ScopeFilter({ scope, onChange }: ScopeFilterProps): ReactNode {
       </Sheet>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   testament: { gap: SPACING.xs },

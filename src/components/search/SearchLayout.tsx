@@ -18,7 +18,8 @@ interface SearchLayoutProps {
   input: SearchInput;
   onSubmit?: () => void;
   filters: ReactNode;
-  /** Shown while the field is empty. */
+  areResultsVisible: boolean;
+  /** Shown in place of the results. */
   introduction: ReactNode;
   /** The results. */
   children: ReactNode;
@@ -29,6 +30,7 @@ export function SearchLayout({
   input,
   onSubmit,
   filters,
+  areResultsVisible,
   introduction,
   children,
 }: SearchLayoutProps): ReactNode {
@@ -52,7 +54,7 @@ export function SearchLayout({
         }
       >
         {filters}
-        {input.settledText ? (
+        {areResultsVisible ? (
           children
         ) : (
           <ScrollView
