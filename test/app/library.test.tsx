@@ -120,6 +120,16 @@ describe('Library', () => {
     expect(screen.queryByText(/not in your downloaded editions/)).toBeNull();
   });
 
+  it("opens a favorite at its verse in the active edition's Reader", async () => {
+    const device = await createDevice({ editionIds: ['en-dra'] });
+    await addFavorite(device, 'PSA 23:1');
+    await launchApp(device, 'library');
+
+    await press(/^Psalm 22:1/);
+
+    expect(await screen.findByRole('button', { name: /^1 .*my shepherd/ })).toBeOnTheScreen();
+  });
+
   it('shows a note as it was edited', async () => {
     const device = await createDevice();
     await addNote(device);
@@ -222,7 +232,10 @@ describe('Library pages', () => {
   it('shows canonical verses that the edition merges as one item', async () => {
     const device = await createDevice();
     const verses = [{ verse: 1, text: 'Merged.', canonicalRefs: ['PSA 119:1', 'PSA 119:2'] }];
-    const { bytes, entry } = await createPack({ id: 'en-bbe' }, { PSA: [{ chapter: 119, verses }] });
+    const { bytes, entry } = await createPack(
+      { id: 'en-bbe', name: 'Basic English', abbreviation: 'BBE' },
+      { PSA: [{ chapter: 119, verses }] },
+    );
     await installPack(device.services, bytes, entry.sha256);
     await updateSettings(device.services, { editionId: 'en-bbe' });
     await setHighlights(device.services, psalmVerses.slice(0, 2), 'green');
