@@ -103,13 +103,22 @@ export class EditionDownloader {
   }
 
   private async restoreStates(): Promise<void> {
-    const states = await this.services.store.getDocument(DOWNLOAD_STATES);
-    const restored = Object.entries(states).filter(([editionId]) => !this.downloads.has(editionId));
-    for (const [editionId, state] of restored) {
+    const { store } = this.services;
+    const [states, catalog, installedEditions] = await Promise.all([
+      store.getDocument(DOWNLOAD_STATES),
+      store.getDocument(CACHED_CATALOG),
+      store.scripture.listEditions(),
+    ]);
+    // The app can end between an install's commit and the commit that clears its state.
+    const currentIds = installedEditions
+      .filter(({ sha256 }) => catalog?.some((entry) => entry.sha256 === sha256))
+      .map(({ id }) => id);
+    for (const [editionId, state] of Object.entries(states)) {
+      if (this.downloads.has(editionId) || currentIds.includes(editionId)) continue;
       const failure = state.status === 'failed' ? state.failure : 'interrupted';
       this.setDownload(editionId, { status: 'failed', failure, progress: 0 });
     }
-    if (restored.some(([, { status }]) => status === 'downloading')) await this.storeStates();
+    if (Object.keys(states).length > 0) await this.storeStates();
   }
 
   private async runDownload(editionId: string, signal: AbortSignal): Promise<void> {
