@@ -39,7 +39,7 @@ export function EditionsScreen({ navigation }: StackScreenProps<'Editions'>): Re
           return (
             <EditionOption
               key={edition.id}
-              edition={{ ...edition, testaments: latest?.testaments }}
+              edition={edition}
               availability={latest && latest.version > edition.version ? 'outdated' : 'installed'}
               isChosen={edition.id === chosenId}
               onChoose={() => void chooseInstalledEdition(edition.id)}

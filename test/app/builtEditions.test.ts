@@ -74,7 +74,9 @@ describeEdition(NEW_TESTAMENT_ID, ({ listDailyVerses, listMissingVerseKeys, hasB
   it('never shows the same verse two days running', async () => {
     const dailyVerses = await listDailyVerses(DAY_COUNT);
 
-    const repeats = dailyVerses.filter(({ passage }, index) => passage.text === dailyVerses[index - 1]?.passage.text);
+    const repeats = dailyVerses.filter(
+      ({ passage }, index) => passage.text === dailyVerses[index - 1]?.passage.text,
+    );
     expect(repeats.map(({ localDate }) => localDate)).toEqual([]);
   });
 

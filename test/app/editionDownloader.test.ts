@@ -33,13 +33,16 @@ const createSmallPack = (metadata, text = 'Jesus wept.') =>
     { JHN: [{ chapter: 1, verses: [{ verse: 1, text }] }] },
   );
 const listPackOffsets = () => server.requests.flatMap(({ range }) => (range ? parseInt(range.slice(6)) : []));
-const listInstalledIds = async () => (await device.services.store.scripture.listEditions()).map(({ id }) => id);
+const listInstalledIds = async () =>
+  (await device.services.store.scripture.listEditions()).map(({ id }) => id);
 const countChapters = () => device.services.store.rows.count(CHAPTER_TABLE);
 const waitForOffset = (offset) => waitFor(() => expect(listPackOffsets()).toContain(offset));
 
 async function readFirstVerse() {
   const { edition } = await device.getActiveEdition();
-  const [chapter] = await device.services.store.scripture.listChapters(edition, [{ bookId: 'JHN', chapter: 1 }]);
+  const [chapter] = await device.services.store.scripture.listChapters(edition, [
+    { bookId: 'JHN', chapter: 1 },
+  ]);
   return chapter.verses[0].text;
 }
 

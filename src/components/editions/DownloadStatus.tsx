@@ -32,4 +32,4 @@ export function DownloadStatus({ download }: { download: Download }): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ status: { gap: SPACING.xs } });
+const styles = StyleSheet.create({ status: { gap: SPACING.xs, marginTop: SPACING.xxs } });

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { InstalledEdition } from '@/domain/scripture';
 import { useDownload, useEditionActions } from '@/hooks/useEditionDownloads';
 
 import { IconButton } from '../IconButton';
-import { EditionRow, type ListedEdition } from './EditionRow';
+import { EditionRow } from './EditionRow';
 
 interface EditionOptionProps {
-  edition: ListedEdition;
+  edition: InstalledEdition;
   availability: 'installed' | 'outdated' | 'notInstalled';
   isChosen: boolean;
   onChoose: () => void;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/design';
-import type { CatalogEdition } from '@/domain/editions';
 import { LANGUAGE_NAMES } from '@/domain/language';
 import type { InstalledEdition } from '@/domain/scripture';
+import { useCachedEdition } from '@/hooks/useCatalog';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Download } from '@/services/editions/EditionDownloader';
 
@@ -15,10 +15,8 @@ import { DownloadStatus, useDownloadDescription } from './DownloadStatus';
 
 const MAX_TILE_TEXT_LENGTH = 4;
 
-export type ListedEdition = InstalledEdition & Partial<Pick<CatalogEdition, 'testaments'>>;
-
 interface EditionRowProps extends Pick<RowProps, 'onPress' | 'role' | 'isChecked' | 'trailing'> {
-  edition: ListedEdition;
+  edition: InstalledEdition;
   download?: Download;
   /** A short status, such as "In use". */
   badge?: string;
@@ -28,7 +26,8 @@ export function EditionRow({ edition, download, badge, ...rowProps }: EditionRow
   const { t } = useTranslation();
   const { formatMegabytes } = useFormatters();
   const describeDownload = useDownloadDescription();
-  const { name, abbreviation, language, sizeBytes, testaments } = edition;
+  const { name, abbreviation, language, sizeBytes } = edition;
+  const testaments = useCachedEdition(edition.id)?.testaments;
   const summary = t('editions.summary', {
     size: t('app.megabytes', { size: formatMegabytes(sizeBytes) }),
     language: LANGUAGE_NAMES[language],

@@ -14,12 +14,16 @@ const EMBLEM_SIZE = scaleSize(88);
 /** Below this window height the emblem would push the choices off the screen. */
 const MIN_EMBLEM_WINDOW_HEIGHT = 740;
 const HEADLINE_SCALE = 1.25;
+/** Breaks the headline and the tagline into lines of similar length. */
+const TEXT_MAX_WIDTH = scaleSize(272);
 
 /** Takes the height that the choices below it leave. */
 export function WelcomeHero(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isTall = useWindowDimensions().height >= MIN_EMBLEM_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isTall = height >= MIN_EMBLEM_WINDOW_HEIGHT;
+  const textWidth = { maxWidth: TEXT_MAX_WIDTH * fontScale };
   return (
     <View style={[styles.hero, { paddingTop: insets.top + SPACING.xl }]}>
       <SunriseArtwork />
@@ -35,10 +39,11 @@ export function WelcomeHero(): ReactNode {
           color="onArtwork"
           align="center"
           maxFontSizeMultiplier={MAX_FONT_SCALE.header}
+          style={textWidth}
         >
           {t('editions.onboarding.headline')}
         </ProseText>
-        <AppText variant="bodySmall" color="onArtworkMuted" align="center" style={styles.tagline}>
+        <AppText variant="bodySmall" color="onArtworkMuted" align="center" style={textWidth}>
           {t('editions.onboarding.tagline')}
         </AppText>
       </View>
@@ -50,5 +55,4 @@ const styles = StyleSheet.create({
   hero: { flexGrow: 1, justifyContent: 'center', paddingBottom: SIZE.artworkHorizon + SPACING.lg },
   content: { ...CONTENT_COLUMN, alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.xl },
   name: { marginTop: SPACING.md },
-  tagline: { maxWidth: SIZE.messageMaxWidth },
 });

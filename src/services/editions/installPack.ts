@@ -3,6 +3,7 @@ import JSZip from 'jszip';
 import { type ChapterOutline, createChapterOutline } from '@/domain/outline';
 
 import type { Services } from '../Services';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import { classifyErrors, DownloadError, throwIfAborted } from './DownloadError';
 import { readBook, readManifest } from './packFormat';
 
@@ -12,11 +13,6 @@ interface InstallOptions {
   signal?: AbortSignal;
   /** Receives a fraction from 0 to 1. */
   onProgress?: (progress: number) => void;
-}
-
-/** Lets touches and rendering run, which a resolved promise would not. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 /** Installs a pack. The edition, or its new version, becomes visible only when all of it is stored. */
