@@ -9,7 +9,7 @@ import { useActiveEdition } from '@/hooks/usePreferences';
 import { HeaderChip } from '../HeaderChip';
 
 /** Names the chosen edition in a header, and opens the edition picker. */
-export function EditionChip(): ReactNode {
+export function EditionChip({ hasChevron = true }: { hasChevron?: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { edition } = useActiveEdition();
@@ -18,7 +18,7 @@ export function EditionChip(): ReactNode {
     <HeaderChip
       label={abbreviation}
       accessibilityLabel={t('editions.chipLabel', { abbreviation })}
-      hasChevron
+      hasChevron={hasChevron}
       onPress={() => navigation.navigate('Editions')}
     />
   );

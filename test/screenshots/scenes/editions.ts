@@ -25,7 +25,7 @@ async function openReaderWithPendingEdition(page) {
 }
 
 const onboarding = { path: '/', demo: 'fresh' } as const;
-const settings = { path: '/settings', demo: 'empty', extraEditionIds: ['en-dra', 'hr-kok'] } as const;
+const settings = { path: '/settings', demo: 'empty', extraEditionIds: ['en-dra', 'hr-kok'] } satisfies Partial<Scene>;
 const picker = { path: '/settings/editions', demo: 'empty' } as const;
 
 function scrollTo(page, name) {
