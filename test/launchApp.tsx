@@ -22,7 +22,8 @@ export async function launchApp(device, path?) {
   const onReady = jest.fn();
   let launchCount = 0;
   const createApp = () => <App key={launchCount++} services={device.createPlatform()} onReady={onReady} />;
-  const { rerender } = render(createApp());
+  // Queries are bound to the root, which must outlast the App that a reload replaces.
+  const { rerender } = render(createApp(), { wrapper: ({ children }) => children });
   device.onReload = () => rerender(createApp());
   await waitFor(() => expect(onReady).toHaveBeenCalled());
 }

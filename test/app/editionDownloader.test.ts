@@ -1,10 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { CHAPTER_TABLE } from '@/database/schema';
+import { REQUEST_TIMEOUT_MS } from '@/services/api/runWithTimeout';
 import { CHUNK_SIZE_BYTES } from '@/services/editions/downloadPack';
 import { deleteEdition } from '@/services/editions/editionChoice';
 import { DOWNLOAD_STATES, EditionDownloader } from '@/services/editions/EditionDownloader';
-import { REQUEST_TIMEOUT_MS } from '@/services/editions/sendRequest';
 
 import { startEditionHttpServer } from '../editionHttpServer';
 import { createPack, getPack } from '../packs';

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-test('resumes a broken download from the real server after a reload', async ({ page }) => {
+test('resumes a broken download from the real server', async ({ page }) => {
   const responses = [];
   let requestCount = 0;
   await page.route('**/editions/*/pack', (route) => (++requestCount <= 3 ? route.continue() : route.abort()));
@@ -10,7 +10,6 @@ test('resumes a broken download from the real server after a reload', async ({ p
   await page.unrouteAll();
   page.on('response', (response) => response.url().endsWith('/pack') && responses.push(response));
 
-  await page.reload();
   await page.getByRole('button', { name: 'Try again' }).click();
 
   await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SPACING } from '@/constants/design';
+import { SIZE, SPACING } from '@/constants/design';
 import { LANGUAGE_NAMES } from '@/domain/language';
 import type { InstalledEdition } from '@/domain/scripture';
 import { useCachedEdition } from '@/hooks/useCatalog';
@@ -25,6 +25,7 @@ interface EditionRowProps extends Pick<RowProps, 'onPress' | 'role' | 'isChecked
 export function EditionRow({ edition, download, badge, ...rowProps }: EditionRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatMegabytes } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
   const describeDownload = useDownloadDescription();
   const { name, abbreviation, language, sizeBytes } = edition;
   const testaments = useCachedEdition(edition.id)?.testaments;
@@ -33,6 +34,9 @@ export function EditionRow({ edition, download, badge, ...rowProps }: EditionRow
     language: LANGUAGE_NAMES[language],
   });
   const coverage = testaments && !testaments.includes('OT') ? t('editions.newTestamentOnly') : undefined;
+  const tileText = abbreviation.length <= MAX_TILE_TEXT_LENGTH ? abbreviation : language.toUpperCase();
+  // On a narrow screen, a tile and two controls would leave the name less than a word's width.
+  const isCompact = width / fontScale < SIZE.compactBreakpoint;
   const labelParts = [name, summary, coverage, badge, download && describeDownload(download)];
 
   return (
@@ -40,7 +44,7 @@ export function EditionRow({ edition, download, badge, ...rowProps }: EditionRow
       {...rowProps}
       title={name}
       subtitle={summary}
-      tileText={abbreviation.length <= MAX_TILE_TEXT_LENGTH ? abbreviation : language.toUpperCase()}
+      tileText={isCompact ? undefined : tileText}
       tone={rowProps.isChecked ? 'solid' : 'primary'}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
     >

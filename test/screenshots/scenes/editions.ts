@@ -16,16 +16,21 @@ async function chooseUninstalledEdition(page) {
   await page.getByRole('radiogroup').nth(1).getByRole('radio').first().click();
 }
 
-async function openReaderWithPendingEdition(page) {
+async function openReaderWithPendingEdition(page, t) {
   await page.route(PACK_ROUTE, (route) => route.abort());
   await chooseUninstalledEdition(page);
   // The preview saves its database twice a second.
   await page.waitForTimeout(1500);
   await page.goto('/read/JHN/3');
+  await page.getByText(t('editions.prompt.title')).waitFor();
 }
 
 const onboarding = { path: '/', demo: 'fresh' } as const;
-const settings = { path: '/settings', demo: 'empty', extraEditionIds: ['en-dra', 'hr-kok'] } satisfies Partial<Scene>;
+const settings = {
+  path: '/settings',
+  demo: 'empty',
+  extraEditionIds: ['en-dra', 'hr-kok'],
+} satisfies Partial<Scene>;
 const picker = { path: '/settings/editions', demo: 'empty' } as const;
 
 function scrollTo(page, name) {
