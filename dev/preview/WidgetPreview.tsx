@@ -1,5 +1,7 @@
+import { useFonts } from 'expo-font';
 import { type CSSProperties, type ReactNode, useSyncExternalStore } from 'react';
 
+import { FONT_FAMILY, FONT_SOURCES } from '@/constants/fonts';
 import { toLocalDate } from '@/domain/localDate';
 import type { WidgetSnapshot } from '@/domain/widgetSnapshot';
 
@@ -24,7 +26,7 @@ const WIDGET_STYLE: CSSProperties = {
   gap: 6,
   boxSizing: 'border-box',
   width: 338,
-  height: 158,
+  minHeight: 158,
   padding: 16,
   borderRadius: 22,
   overflow: 'hidden',
@@ -38,7 +40,7 @@ const VERSE_STYLE: CSSProperties = {
   WebkitLineClamp: 3,
   overflow: 'hidden',
   marginBlock: 'auto',
-  font: '17px/23px Georgia, serif',
+  font: `17px/23px Georgia, ${FONT_FAMILY.arabicSerif.regular}, serif`,
 };
 
 /** The app's frame writes the snapshot, and a `storage` event reaches every other frame. */
@@ -75,7 +77,11 @@ function Widget({
       dir={snapshot?.layoutDirection}
       style={{ ...WIDGET_STYLE, background: `linear-gradient(${palette.sky})` }}
     >
-      <svg aria-hidden viewBox="0 0 338 158" style={{ position: 'absolute', inset: 0, zIndex: -1, scale }}>
+      <svg
+        aria-hidden
+        viewBox="0 0 338 158"
+        style={{ position: 'absolute', inset: 'auto 0 0', zIndex: -1, scale }}
+      >
         <circle cx={286} cy={126} r={22} fill={SUN_COLOR} opacity={0.4} style={{ filter: 'blur(8px)' }} />
         <circle cx={286} cy={128} r={16} fill={SUN_COLOR} />
         <path d="M0 127C101 113 203 143 338 127V158H0z" fill={palette.farHill} />
@@ -97,6 +103,8 @@ function Widget({
 }
 
 export function WidgetPreview(): ReactNode {
+  // A phone's system serif has the Arabic letters that a computer's may lack.
+  useFonts(FONT_SOURCES);
   const json = useSyncExternalStore(subscribeToStorage, () => localStorage.getItem(WIDGET_SNAPSHOT_KEY));
   const snapshot = json === null ? null : (JSON.parse(json) as WidgetSnapshot);
   return (

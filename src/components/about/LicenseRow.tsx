@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../AppText';
 import type { IconName } from '../Icon';
 import { ProseText } from '../ProseText';
 import { Row } from '../Row';
@@ -19,7 +18,7 @@ interface LicenseRowProps {
   license: License;
 }
 
-/** Opens the copyright notices of the works under one license, and its text, which is valid only in English. */
+/** Opens the copyright notices of the works under one license, and its text. Both stay in English. */
 export function LicenseRow({ icon, title, license }: LicenseRowProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -28,10 +27,12 @@ export function LicenseRow({ icon, title, license }: LicenseRowProps): ReactNode
       <Sheet isVisible={isOpen} title={title} onClose={() => setIsOpen(false)}>
         {license.works.map(({ name, copyright }) => (
           <View key={name} accessible>
-            <AppText variant="label">{name}</AppText>
-            <AppText variant="caption" color="textMuted">
+            <ProseText direction="ltr" typeface="sans" variant="body">
+              {name}
+            </ProseText>
+            <ProseText direction="ltr" variant="preview" color="textMuted">
               {copyright}
-            </AppText>
+            </ProseText>
           </View>
         ))}
         <View accessible tabIndex={0}>

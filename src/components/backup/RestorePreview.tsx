@@ -69,7 +69,7 @@ export function RestorePreview({
       />
       {actions.map((action) => (
         <RowGroup key={action} title={t(`device.restore.actions.${action}`)}>
-          <View style={styles.counts}>
+          <View tabIndex={0} style={styles.counts}>
             <RecordCountList counts={summary[action]} />
           </View>
         </RowGroup>

@@ -44,7 +44,8 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
       </View>
       <View style={[styles.ground, { paddingBottom: insets.bottom + SPACING.xxl }]}>
         <Button
-          variant="secondary"
+          variant="onHeader"
+          isCompact={false}
           icon="unlock"
           label={t('device.lock.unlock')}
           onPress={onUnlock}
@@ -75,5 +76,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.artworkChip,
   },
   ground: { alignItems: 'center', paddingHorizontal: SPACING.xl },
-  button: { width: SIZE.messageMaxWidth },
+  button: { width: SIZE.messageMaxWidth, marginEnd: 0 },
 }));
