@@ -11,7 +11,7 @@ import { SunriseArtwork } from '../SunriseArtwork';
 import { SunriseIllustration } from '../SunriseIllustration';
 
 const EMBLEM_SIZE = scaleSize(88);
-/** Below this window height the emblem would push the choices off the screen. */
+/** Below this window height, relative to the text size, the emblem would push the choices off the screen. */
 const MIN_EMBLEM_WINDOW_HEIGHT = 740;
 const HEADLINE_SCALE = 1.25;
 /** Breaks the headline and the tagline into lines of similar length. */
@@ -22,7 +22,7 @@ export function WelcomeHero(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
-  const isTall = height >= MIN_EMBLEM_WINDOW_HEIGHT;
+  const isTall = height / fontScale >= MIN_EMBLEM_WINDOW_HEIGHT;
   const textWidth = { maxWidth: TEXT_MAX_WIDTH * fontScale };
   return (
     <View style={[styles.hero, { paddingTop: insets.top + SPACING.xl }]}>
