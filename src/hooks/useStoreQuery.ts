@@ -13,7 +13,10 @@ import type { Services } from '@/services/Services';
 
 import { useServices } from './useServices';
 
-type StoreQueryOptions<Data> = Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData' | 'gcTime'>;
+type StoreQueryOptions<Data> = Pick<
+  UseQueryOptions<Data>,
+  'enabled' | 'placeholderData' | 'gcTime' | 'notifyOnChangeProps'
+>;
 
 /**
  * Reads the device database, and reads again after each commit to one of `sources`. Unchanged parts of the

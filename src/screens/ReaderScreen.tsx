@@ -37,8 +37,8 @@ export function ReaderScreen({ navigation, route }: StackScreenProps<'Reader'>):
   const adjacent = target && findAdjacentChapters(outline, target.chapter);
   const { data: chapter, isError, refetch } = useAnnotatedChapter(target?.chapter);
   // The adjacent chapters load once this one has, so that turning to one needs no read.
-  useAnnotatedChapter(chapter && adjacent?.next);
-  useAnnotatedChapter(chapter && adjacent?.previous);
+  useAnnotatedChapter(chapter && adjacent?.next, { isPrefetch: true });
+  useAnnotatedChapter(chapter && adjacent?.previous, { isPrefetch: true });
 
   function openNoteEditor({ bookId, chapter, verse }: Anchor, noteId?: string): void {
     closeSheet();

@@ -17,7 +17,7 @@ import { Touchable } from '../Touchable';
 import { useCompactReference } from './useCompactReference';
 
 const PROGRESS_HEIGHT = scaleSize(3);
-/** The share of the window's width that a link's text can take. */
+/** The share of the bar's width that a link's text can take. */
 const LINK_WIDTH_SHARE = 0.25;
 
 interface ChapterBarProps extends AdjacentChapters {
@@ -54,7 +54,7 @@ function ChapterLink({ type, chapter, onPress }: ChapterLinkProps): ReactNode {
         maxFontSizeMultiplier={MAX_FONT_SCALE.fixed}
         style={styles.label}
       >
-        {useCompactReference(chapter, LINK_WIDTH_SHARE)}
+        {useCompactReference(chapter, (columnWidth) => columnWidth * LINK_WIDTH_SHARE)}
       </AppText>
     </Touchable>
   );

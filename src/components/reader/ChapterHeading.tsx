@@ -60,5 +60,5 @@ export function ChapterHeading({ chapter, onOpenNotes, onLayout }: ChapterHeadin
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
-  noteButton: { alignSelf: 'center', marginVertical: SPACING.xs },
+  noteButton: { alignSelf: 'center', marginTop: SPACING.md },
 });

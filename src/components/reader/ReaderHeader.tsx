@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
+import { scaleSize, SIZE } from '@/constants/design';
 import type { ChapterRef } from '@/domain/scripture';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -10,8 +12,8 @@ import { HeaderChip } from '../HeaderChip';
 import { IconButton } from '../IconButton';
 import { useCompactReference } from './useCompactReference';
 
-/** The share of the window's width that the passage chip's text can take. */
-const CHIP_WIDTH_SHARE = 0.28;
+/** What the three buttons, the edition chip and the passage chip's own padding take of the header's width. */
+const RESERVED_WIDTH = scaleSize(275);
 
 interface ReaderHeaderProps {
   /** Undefined when no chapter is open. */
@@ -25,12 +27,13 @@ interface ReaderHeaderProps {
 
 function PassageChip({ chapter, onPress }: { chapter: ChapterRef; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
+  const hasChevron = useWindowDimensions().width >= SIZE.compactBreakpoint;
   const reference = useFormatters().formatReference(chapter);
   return (
     <HeaderChip
-      label={useCompactReference(chapter, CHIP_WIDTH_SHARE)}
+      label={useCompactReference(chapter, (columnWidth) => columnWidth - RESERVED_WIDTH)}
       accessibilityLabel={t('reader.picker.open', { reference })}
-      hasChevron
+      hasChevron={hasChevron}
       onPress={onPress}
     />
   );
@@ -73,7 +76,7 @@ export function ReaderHeader({
       {chapter && (
         <>
           <PassageChip chapter={chapter} onPress={onOpenPicker} />
-          <EditionChip />
+          <EditionChip hasChevron={false} />
         </>
       )}
     </Header>

@@ -8,12 +8,15 @@ import { useFormatters } from '@/hooks/useFormatters';
 /** An average for the semibold `label` variant. */
 const CHARACTER_WIDTH = 8.2;
 
-/** Abbreviates the book when the reference would exceed `widthShare` of the window and lose its number. */
-export function useCompactReference(chapter: ChapterRef, widthShare: number): string {
+/** Abbreviates the book when the reference would not fit and lose its number. */
+export function useCompactReference(
+  chapter: ChapterRef,
+  getMaxWidth: (columnWidth: number) => number,
+): string {
   const { language, formatReference } = useFormatters();
   const { width, fontScale } = useWindowDimensions();
   const reference = formatReference(chapter);
   const textWidth = reference.length * CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE.header);
-  const isTooWide = textWidth > Math.min(width, SIZE.contentMaxWidth) * widthShare;
+  const isTooWide = textWidth > getMaxWidth(Math.min(width, SIZE.contentMaxWidth));
   return isTooWide ? `${getBookAbbreviation(chapter.bookId, language)} ${chapter.chapter}` : reference;
 }

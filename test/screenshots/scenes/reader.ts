@@ -11,6 +11,17 @@ async function annotateVerses(page, t) {
   await getVerse(page, 4).click();
 }
 
+async function writeNote(page, t, text) {
+  await page.getByRole('textbox').fill(text);
+  await pressButton(page, t('common.save'));
+}
+
+async function addVerseNote(page, t, number, text) {
+  await getVerse(page, number).click();
+  await pressButton(page, t('reader.verses.note'));
+  await writeNote(page, t, text);
+}
+
 export const SCENES: Scene[] = [
   { name: 'reader', path: '/read/JHN/3', hasReadStates: true },
   { name: 'reader-flash', path: '/read/PSA/119/105?shouldFlash=true' },
@@ -60,6 +71,28 @@ export const SCENES: Scene[] = [
     path: '/read/PSA/23',
     demo: 'empty',
     prepare: (page) => getVerse(page, 6).evaluate((row) => row.scrollIntoView()),
+  },
+  {
+    name: 'reader-chapter-note',
+    path: '/read/PSA/23',
+    demo: 'empty',
+    async prepare(page, t) {
+      await pressButton(page, t('reader.notes.chapterNote'));
+      await writeNote(page, t, 'The whole psalm is a walk home.');
+      await addVerseNote(page, t, 2, 'Rest comes before the journey.');
+    },
+  },
+  {
+    name: 'reader-note-chooser',
+    path: '/read/PSA/23',
+    demo: 'empty',
+    async prepare(page, t) {
+      await addVerseNote(page, t, 1, 'Enough for today.');
+      await addVerseNote(page, t, 2, 'Rest comes before the journey, and it is given, not earned.');
+      await getVerse(page, 1).click();
+      await getVerse(page, 2).click();
+      await pressButton(page, t('reader.verses.note'));
+    },
   },
   {
     name: 'compare',
