@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { toLocalDate } from '@/domain/localDate';
-import { getJournalStatistics } from '@/services/statistics';
 
 import { addReflection } from '../factories';
 import { createEditionServer } from '../fakeEditionServer';
@@ -56,7 +55,8 @@ it('check 4: a missed day ends the streak and keeps the best one', async () => {
   await launchApp(device);
 
   expect(await screen.findByText('0-day streak')).toBeVisible();
-  expect(await getJournalStatistics(device.services, '2027-03-10')).toMatchObject({ bestStreak: 3 });
+  await press('Progress', 'tab');
+  expect(await screen.findByLabelText('Best streak, 3 days')).toBeVisible();
 });
 
 it('check 5: the hundredth day is celebrated once, and its milestone is dated today', async () => {

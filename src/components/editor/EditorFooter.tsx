@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorRole } from '@/constants/colors';
-import { CONTENT_COLUMN, MAX_FONT_SCALE, SIZE, SPACING } from '@/constants/design';
+import { CONTENT_COLUMN, MAX_FONT_SCALE, scaleSize, SIZE, SPACING } from '@/constants/design';
 import { MAX_TEXT_LENGTH } from '@/constants/limits';
 import { countCharacters } from '@/domain/text';
 import type { DraftEditor } from '@/hooks/useDraftEditor';
@@ -12,6 +12,9 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { AppText, type AppTextProps } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
+
+/** Below this width the status takes a line of its own. */
+const MIN_STATUS_WIDTH = scaleSize(112);
 
 interface Status {
   message: string;
@@ -64,7 +67,7 @@ export function EditorFooter({
           </FooterText>
         </Touchable>
       )}
-      <FooterText color={excessCount > 0 ? 'error' : 'textMuted'} style={styles.count}>
+      <FooterText color={excessCount > 0 ? 'error' : 'textMuted'}>
         {t('journal.editor.length', counts)}
       </FooterText>
     </View>
@@ -75,13 +78,17 @@ const styles = StyleSheet.create({
   footer: {
     ...CONTENT_COLUMN,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
     minHeight: SIZE.touchTarget,
     paddingHorizontal: SPACING.lg + SPACING.xs,
   },
   status: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: MIN_STATUS_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
@@ -89,6 +96,4 @@ const styles = StyleSheet.create({
   },
   message: { flex: 1 },
   discard: { justifyContent: 'center' },
-  // In a right-to-left paragraph the two numbers would change sides of the slash.
-  count: { writingDirection: 'ltr' },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/design';
+import { MAX_FONT_SCALE, scaleSize, SPACING } from '@/constants/design';
 import { addLocalMonths, listMonthWeeks } from '@/domain/calendar';
 import type { LocalDate } from '@/domain/localDate';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -12,6 +12,8 @@ import { Card } from '../Card';
 import { IconButton } from '../IconButton';
 import { DayGrid } from './DayGrid';
 
+/** The same for every month, so that the buttons stay on one line or the next while the month changes. */
+const MIN_TITLE_WIDTH = scaleSize(136);
 const MONTHS_IN_YEAR = 12;
 const STEPS = [
   { name: 'previousYear', icon: 'chevrons-left', monthCount: -MONTHS_IN_YEAR },
@@ -43,7 +45,13 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <AppText role="heading" aria-live="polite" variant="subheading" style={styles.title}>
+        <AppText
+          role="heading"
+          aria-live="polite"
+          variant="subheading"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.header}
+          style={styles.title}
+        >
           {formatDate(monthStart, 'monthYear')}
         </AppText>
         <View style={styles.steps}>
@@ -70,7 +78,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
-  heading: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, marginStart: SPACING.md },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', alignItems: 'center' },
+  title: { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH, marginVertical: SPACING.xs, marginStart: SPACING.md },
   steps: { flexDirection: 'row' },
 });

@@ -34,20 +34,21 @@ export function TodayHeader({ streak }: { streak: number | undefined }): ReactNo
             {date}
           </AppText>
         </View>
-        {streak !== undefined && (
-          <View style={styles.streak}>
-            <Icon name="zap" size="sm" color="artworkSun" />
-            <AppText
-              variant="caption"
-              weight="semibold"
-              color="onArtwork"
-              maxFontSizeMultiplier={MAX_FONT_SCALE.header}
-              style={styles.title}
-            >
-              {t('app.streak', { count: streak })}
-            </AppText>
-          </View>
-        )}
+        <View
+          aria-hidden={streak === undefined}
+          style={[styles.streak, streak === undefined && styles.pending]}
+        >
+          <Icon name="zap" size="sm" color="artworkSun" />
+          <AppText
+            variant="caption"
+            weight="semibold"
+            color="onArtwork"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.header}
+            style={styles.title}
+          >
+            {t('app.streak', { count: streak ?? 0 })}
+          </AppText>
+        </View>
       </View>
       <IconButton
         icon="settings"
@@ -70,6 +71,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     gap: SPACING.xs,
   },
   title: { flexShrink: 1 },
+  // Reserves the chip's space, so that the verse does not move when the streak arrives.
+  pending: { opacity: 0 },
   streak: {
     flexDirection: 'row',
     flexShrink: 1,
