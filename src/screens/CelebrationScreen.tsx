@@ -25,6 +25,7 @@ export function CelebrationScreen({ navigation }: StackScreenProps<'Celebration'
       <View style={styles.sky}>
         <SunriseArtwork />
       </View>
+      <Confetti />
       <ScrollView contentContainerStyle={styles.content}>
         <SunMedal text={formatNumber(STREAK_TARGETS.streak_100)} />
         <View style={styles.message}>
@@ -43,7 +44,6 @@ export function CelebrationScreen({ navigation }: StackScreenProps<'Celebration'
           style={styles.button}
         />
       </ScrollView>
-      <Confetti />
     </View>
   );
 }

@@ -100,7 +100,8 @@ export function ContinueReading(): ReactNode {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingVertical: SPACING.md },
   position: {
-    flexGrow: 1,
+    // Takes nearly all the free width, so that the goal stretches only on a line of its own.
+    flexGrow: 100,
     flexShrink: 1,
     minWidth: MIN_POSITION_WIDTH,
     flexDirection: 'row',
@@ -112,7 +113,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    marginStart: 'auto',
+    flexGrow: 1,
+    justifyContent: 'space-between',
     maxWidth: '100%',
   },
   goalCaption: { flexShrink: 1 },
