@@ -40,6 +40,7 @@ const VERSE_STYLE: CSSProperties = {
   WebkitLineClamp: 3,
   overflow: 'hidden',
   marginBlock: 'auto',
+  paddingTop: 4,
   font: `17px/23px Georgia, ${FONT_FAMILY.arabicSerif.regular}, serif`,
 };
 
