@@ -288,6 +288,7 @@ describe('a signed-in device', () => {
       await syncInOrder(tablet);
       await launchApp(device, 'reflect/2027-03-10');
       fireEvent.changeText(await screen.findByLabelText('Your answer'), 'Still typing');
+      await screen.findByText('Draft kept on this phone');
     });
 
     async function deliverFromTablet() {

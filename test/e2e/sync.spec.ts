@@ -29,6 +29,9 @@ const test = base.extend({
   },
 });
 
+// Each test installs an edition and signs in twice.
+test.slow();
+
 function clickButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
 }
