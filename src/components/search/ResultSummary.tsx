@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/design';
 
-import { AppText } from '../AppText';
-import { Pill } from '../Pill';
+import { SectionHeading } from '../SectionHeading';
 
+/** A live region, so that a screen reader announces the count while the reader types. */
 export function ResultSummary({
   countLabel,
   sourceName,
@@ -14,22 +14,12 @@ export function ResultSummary({
   sourceName?: string;
 }): ReactNode {
   return (
-    <View style={styles.row}>
-      <AppText aria-live="polite" variant="label" color="textMuted">
-        {countLabel}
-      </AppText>
-      {sourceName !== undefined && <Pill tone="neutral" icon="book" label={sourceName} />}
+    <View aria-live="polite" style={styles.summary}>
+      <SectionHeading title={countLabel} pillLabel={sourceName} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-    paddingBottom: SPACING.md,
-  },
+  summary: { paddingBottom: SPACING.md },
 });
