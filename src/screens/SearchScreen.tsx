@@ -27,8 +27,8 @@ export function SearchScreen(): ReactNode {
   const openAnchor = useOpenAnchor();
   const input = useSearchInput();
   const [scope, setScope] = useState<SearchScope>({});
-  const results = useScriptureSearch(input.settledText, scope);
-  const jump = useReferenceJump(input.settledText);
+  const results = useScriptureSearch(input.deferredText, scope);
+  const jump = useReferenceJump(input.deferredText);
 
   const openResult = useCallback(
     (printed: Anchor, searchText: string) => {
