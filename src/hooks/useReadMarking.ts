@@ -26,8 +26,8 @@ export interface ReadMarking {
   toggleRead: () => void;
 }
 
-/** Calls `onElapsed` once the screen has been in view for `READING_SECONDS` in total. */
-function useReadingTimer(isPaused: boolean, onElapsed: () => void): void {
+/** Calls `onElapsed` once the screen has been in view for `READING_SECONDS` in total during one visit. */
+function useReadingTimer(visitKey: string, isPaused: boolean, onElapsed: () => void): void {
   const [isForeground, setIsForeground] = useState(AppState.currentState !== 'background');
   useAppStateChange((status) => setIsForeground(status === 'active'));
   const isFocused = useIsFocused();
@@ -35,6 +35,10 @@ function useReadingTimer(isPaused: boolean, onElapsed: () => void): void {
   const isRunning = isForeground && isFocused && !isLocked && !isPaused;
   const elapsedSeconds = useRef(0);
   const handleElapsed = useEffectEvent(onElapsed);
+
+  useEffect(() => {
+    elapsedSeconds.current = 0;
+  }, [visitKey]);
 
   useEffect(() => {
     if (!isRunning || elapsedSeconds.current >= READING_SECONDS) return undefined;
@@ -46,19 +50,18 @@ function useReadingTimer(isPaused: boolean, onElapsed: () => void): void {
       handleElapsed();
     }, TICK_MS);
     return () => clearInterval(timer);
-  }, [isRunning]);
+  }, [isRunning, visitKey]);
 }
 
-/** One visit to a chapter lasts as long as the calling component is mounted. */
-export function useReadMarking(chapter: ChapterOutline, isCovered: boolean): ReadMarking {
+export function useReadMarking(chapter: ChapterOutline, visitKey: string, isCovered: boolean): ReadMarking {
   const { t } = useTranslation();
   const { formatReference } = useFormatters();
   const active = useActiveEdition();
   const runWrite = useWrite();
   const deleteWithUndo = useDeleteWithUndo();
   const announceMilestones = useMilestoneAnnouncement();
-  const isMarked = useRef(false);
-  const isWriting = useRef(false);
+  const markedVisitKey = useRef<string>(null);
+  const writingVisitKey = useRef<string>(null);
   const { data } = useStoreQuery(
     ['chapterReadState', active.edition.sha256, toChapterKey(chapter)],
     ['chapterRead'],
@@ -66,26 +69,26 @@ export function useReadMarking(chapter: ChapterOutline, isCovered: boolean): Rea
   );
 
   async function markRead(): Promise<void> {
-    if (isWriting.current) return;
-    isMarked.current = true;
-    isWriting.current = true;
+    if (writingVisitKey.current === visitKey) return;
+    markedVisitKey.current = visitKey;
+    writingVisitKey.current = visitKey;
     await runWrite(async (services) => {
       await markChapterRead(services, active.edition.id, chapter);
       announceMilestones(await recordReadingMilestones(services, active));
     });
-    isWriting.current = false;
+    writingVisitKey.current = null;
   }
 
   function markReadOnce(): void {
-    if (!isMarked.current) void markRead();
+    if (markedVisitKey.current !== visitKey) void markRead();
   }
 
   function toggleRead(): void {
     if (!data?.isRead) return void markRead();
-    isMarked.current = true;
+    markedVisitKey.current = visitKey;
     void deleteWithUndo(data.reads, t('reader.markedUnread', { reference: formatReference(chapter) }));
   }
 
-  useReadingTimer(isCovered, markReadOnce);
+  useReadingTimer(visitKey, isCovered, markReadOnce);
   return { isRead: data?.isRead ?? false, markReadOnce, toggleRead };
 }

@@ -34,8 +34,8 @@ export interface ReaderLocation {
   /** Undefined until another edition's printed numbers are converted. */
   target: ReaderTarget | MissingTarget | undefined;
   shouldFlash: boolean;
-  /** Changes with each navigation, also to the chapter that is open. */
-  visitId: number;
+  /** Changes with each navigation, also to the chapter that is open, and with the edition. */
+  visitKey: string;
   isError: boolean;
   retry: () => void;
   openChapter: (chapter: ChapterOutline) => void;
@@ -100,7 +100,7 @@ export function useReaderLocation(params: ReaderParams | undefined): ReaderLocat
   return {
     target,
     shouldFlash,
-    visitId: visit.id,
+    visitKey: `${edition.sha256} ${visit.id}`,
     isError: !anchor && conversion.isError,
     retry: () => void conversion.refetch(),
     openChapter: (chapter) =>

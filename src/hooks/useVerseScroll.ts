@@ -1,6 +1,6 @@
 import { type RefObject, useCallback, useEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native';
-import { type SharedValue, useReducedMotion, useSharedValue } from 'react-native-reanimated';
+import { type SharedValue, useReducedMotion } from 'react-native-reanimated';
 
 import { ScrollTracker, type UserScroll } from '@/domain/ScrollTracker';
 
@@ -11,8 +11,6 @@ export interface VerseScroll {
   scrollProps: ScrollViewProps;
   /** False until the initial verse is at the top. */
   isPositioned: boolean;
-  /** How far the chapter is scrolled, from 0 to 1. */
-  progress: SharedValue<number>;
   handleHeadingLayout: (event: LayoutChangeEvent) => void;
   /** Its identity is stable. */
   handleRowLayout: (rowIndex: number, height: number) => void;
@@ -23,20 +21,22 @@ export interface VerseScroll {
 interface VerseScrollOptions {
   rowCount: number;
   initialRowIndex: number;
+  /** Receives how far the chapter is scrolled, from 0 to 1. */
+  progress: SharedValue<number>;
   onUserScroll: (scroll: UserScroll) => void;
 }
 
 /** Connects a ScrollView to a ScrollTracker. Scrolling sets no state. */
 export function useVerseScroll(
   scrollRef: RefObject<ScrollView | null>,
-  { rowCount, initialRowIndex, onUserScroll }: VerseScrollOptions,
+  { rowCount, initialRowIndex, progress, onUserScroll }: VerseScrollOptions,
 ): VerseScroll {
   const [tracker] = useState(() => new ScrollTracker(rowCount, initialRowIndex));
   const [isPositioned, setIsPositioned] = useState(initialRowIndex === 0);
-  const progress = useSharedValue(0);
   const isMotionReduced = useReducedMotion();
   const frameId = useRef<number>(undefined);
 
+  useEffect(() => progress.set(0), [progress]);
   useEffect(
     () => () => {
       if (frameId.current !== undefined) cancelAnimationFrame(frameId.current);
@@ -95,7 +95,6 @@ export function useVerseScroll(
   return {
     scrollProps,
     isPositioned,
-    progress,
     handleHeadingLayout: ({ nativeEvent }) =>
       recordHeight(nativeEvent.layout.height, (height) => tracker.setHeadingHeight(height)),
     handleRowLayout,

@@ -11,10 +11,15 @@ export interface VerseSelection {
   clearSelection: () => void;
 }
 
-/** The returned functions have stable identities. */
-export function useVerseSelection(): VerseSelection {
+/** A new `visitKey` clears the selection. The returned functions have stable identities. */
+export function useVerseSelection(visitKey: string): VerseSelection {
   const navigation = useNavigation();
   const [selectedIndexes, setSelectedIndexes] = useState<readonly number[]>([]);
+  const [selectionVisitKey, setSelectionVisitKey] = useState(visitKey);
+  if (selectionVisitKey !== visitKey) {
+    setSelectionVisitKey(visitKey);
+    setSelectedIndexes([]);
+  }
   const hasSelection = selectedIndexes.length > 0;
 
   const toggleVerse = useCallback((index: number) => {

@@ -26,7 +26,7 @@ type OpenSheet = { type: 'picker' | 'appearance' } | { type: 'notes'; notes: rea
 
 export function ReaderScreen({ navigation, route }: StackScreenProps<'Reader'>): ReactNode {
   const { t } = useTranslation();
-  const { edition, outline } = useActiveEdition();
+  const { outline } = useActiveEdition();
   const pendingEditionId = usePendingEditionId();
   const location = useReaderLocation(route.params);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
@@ -72,7 +72,6 @@ export function ReaderScreen({ navigation, route }: StackScreenProps<'Reader'>):
       />
       {target && adjacent && chapter && openChapterNotes ? (
         <ChapterView
-          key={`${edition.sha256} ${location.visitId}`}
           chapter={chapter}
           target={target}
           adjacent={adjacent}

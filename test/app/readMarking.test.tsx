@@ -142,6 +142,20 @@ describe('by scrolling', () => {
     await expectReadCount(device, 1);
   });
 
+  it('marks the next chapter too', async () => {
+    const device = await createDevice();
+    await launchApp(device, 'read/PSA/22');
+    await layOutChapter();
+    scrollToEnd();
+
+    await press(/^Next chapter/);
+    await findChapter('Psalm 23');
+    await layOutChapter();
+    scrollToEnd();
+
+    await expectReadCount(device, 2);
+  });
+
   it('does not mark a chapter that a link opens at its last verse', async () => {
     const device = await createDevice();
     await launchApp(device, 'read/GEN/1/31?shouldFlash=true');

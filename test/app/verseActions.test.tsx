@@ -66,6 +66,16 @@ describe('selection', () => {
     expect(await findHeading('Psalm 23:1–2,4')).toBeOnTheScreen();
   });
 
+  it('does not carry over to another chapter', async () => {
+    await openPsalm23();
+    await selectVerse(4);
+
+    await press('Continue to Psalm 24');
+
+    await findChapter('Psalm 24');
+    expect(screen.queryByLabelText(/Selected$/)).toBeNull();
+  });
+
   it("is cleared by Android's back button, which stays in the Reader", async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await openPsalm23();

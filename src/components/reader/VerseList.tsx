@@ -11,8 +11,9 @@ import type { VerseSelection } from '@/hooks/useVerseSelection';
 import { getProseFont, getTextAlignmentStyle } from '../textStyles';
 import { type VersePresentation, VerseRow } from './VerseRow';
 
-/** Enough of the shortest verses to fill a phone's screen. */
-const SCREENFUL_ROW_COUNT = 12;
+/** Either of these fills a phone's screen at the default text size. */
+const SCREENFUL_ROW_COUNT = 14;
+const SCREENFUL_CHARACTER_COUNT = 700;
 
 interface VerseListProps {
   verses: readonly AnnotatedVerse[];
@@ -21,6 +22,14 @@ interface VerseListProps {
   selection: VerseSelection;
   onRowHeightChange: (index: number, height: number) => void;
   footer: ReactNode;
+}
+
+function countScreenfulRows(verses: readonly AnnotatedVerse[]): number {
+  let characterCount = 0;
+  const lastIndex = verses.findIndex(
+    ({ text }) => (characterCount += text.length) >= SCREENFUL_CHARACTER_COUNT,
+  );
+  return Math.min(lastIndex === -1 ? verses.length : lastIndex + 1, SCREENFUL_ROW_COUNT);
 }
 
 function useVersePresentation(): VersePresentation {
@@ -64,7 +73,9 @@ export function VerseList({
 }: VerseListProps): ReactNode {
   const presentation = useVersePresentation();
   const isComplete = useDeferredValue(true, false);
-  const renderedVerses = isComplete ? verses : verses.slice(0, initialIndex + SCREENFUL_ROW_COUNT);
+  const renderedVerses = isComplete
+    ? verses
+    : verses.slice(0, initialIndex + countScreenfulRows(verses.slice(initialIndex)));
   return (
     <>
       {renderedVerses.map(({ verse, text, color, isSaved, notes }, index) => (
