@@ -25,6 +25,19 @@ async function wheelToVerse(page, number) {
   await expectVerseAtTop(page, number);
 }
 
+/** The preview's database reaches IndexedDB up to 500 ms after a commit, and a reload before that can lose it. */
+function readStoredPositions(page) {
+  return page.evaluate(async () => {
+    const awaitRequest = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await awaitRequest(indexedDB.open('daily-bible-journal'));
+    const store = database.transaction('LokiIncrementalData').objectStore('LokiIncrementalData');
+    const chunk = await awaitRequest(store.get('reading_positions.chunk.0'));
+    database.close();
+    return chunk?.value ?? '';
+  });
+}
+
 test('reads, annotates, reloads and resumes', async ({ page }) => {
   await openDemo(page);
   await page.getByRole('tab', { name: 'Bible' }).click();
@@ -38,13 +51,10 @@ test('reads, annotates, reloads and resumes', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Your note' }).fill('With the whole heart');
   await getButton(page, 'Save').click();
   await wheelToVerse(page, 93);
-  await getButton(page, 'Psalm 119, choose a passage').click();
-  await getButton(page, 'Psalm 119:93').waitFor();
+  await expect.poll(() => readStoredPositions(page)).toContain('"verse":93');
 
-  await expect(async () => {
-    await page.goto('/today');
-    await getButton(page, /^Continue reading, Psalm 119:93/).click({ timeout: 15_000 });
-  }).toPass();
+  await page.goto('/today');
+  await getButton(page, /^Continue reading, Psalm 119:93/).click();
 
   await expectVerseAtTop(page, 93);
   await expect(getVerse(page, 2)).toHaveAccessibleName(/Highlighted in green, Has a note$/);
