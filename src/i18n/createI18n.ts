@@ -2,15 +2,15 @@ import './pluralRules';
 
 import { createInstance, type i18n as I18n } from 'i18next';
 
-import { ENGLISH } from './english';
 import type { Formatters } from './formatters';
+import { TRANSLATIONS } from './translations';
 
 export function createI18n({ language, formatNumber }: Formatters): I18n {
   const i18n = createInstance();
   void i18n.init({
     lng: language,
-    fallbackLng: 'en',
-    resources: { en: { translation: ENGLISH } },
+    fallbackLng: false,
+    resources: { [language]: { translation: TRANSLATIONS[language] } },
     initAsync: false,
     // React renders text as text. Escaping would corrupt apostrophes and quotes.
     interpolation: { escapeValue: false },

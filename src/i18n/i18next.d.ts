@@ -1,9 +1,9 @@
 import 'i18next';
 
-import type { ENGLISH } from './english';
+import type en from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof ENGLISH };
+    resources: { translation: typeof en };
   }
 }
