@@ -6,6 +6,9 @@ import { App } from '@/App';
 const appStateListeners = new Set();
 
 beforeEach(() => {
+  // The whole app updates from its own timers and database reads, so these tests wait for what they expect
+  // instead of wrapping each update in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   AppState.currentState = 'active';
   jest.mocked(AppState.addEventListener).mockImplementation((event, listener) => {
     if (event === 'change') appStateListeners.add(listener);

@@ -25,12 +25,14 @@ export function createBrowserAdapter(options: DatabaseOptions): LokiJSAdapter {
     dbName: DATABASE_NAME,
     useWebWorker: false,
     useIncrementalIndexedDB: true,
+    // The browser may drop a save that starts while the page unloads, so little must be left for that one.
+    extraLokiOptions: { autosaveInterval: 50 },
   });
   injectReadFault(currentAdapter);
   return currentAdapter;
 }
 
-/** LokiJS saves every 500 ms, so a page that is about to unload must save now. */
+/** LokiJS saves on a timer, so a page that is about to unload must save now. */
 export function flushBrowserDatabase(): Promise<void> {
   return new Promise((resolve, reject) => {
     if (!currentAdapter) return resolve();

@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 const MAX_TAP_DISTANCE = 10;
@@ -25,4 +26,9 @@ export function imitatePhone(): void {
     '<style>textarea { field-sizing: content } textarea, input { outline: none }</style>',
   );
   ignoreClicksAfterDrag();
+  // The screenshots set this item to show the layouts for large text.
+  const fontScale = Number(localStorage.getItem('fontScale') ?? 1);
+  const applyFontScale = (): unknown => Object.assign(Dimensions.get('window'), { fontScale });
+  Dimensions.addEventListener('change', applyFontScale);
+  applyFontScale();
 }

@@ -32,8 +32,17 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const SETTLE_TIME_MS = 700;
 const scenePattern = new RegExp(process.env.SCENE ?? '');
 
-/** A browser has no font scale. This approximates one; a phone also caps the scale in headers and grid cells. */
+/** A browser has no font scale. This applies one, with the limits that each Text's props give a phone. */
 function scaleText(fontScale) {
+  function getScale(element) {
+    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return Math.min(fontScale, maxFontSizeMultiplier);
+    }
+    return fontScale;
+  }
   const texts = [...document.querySelectorAll('[dir]:not([aria-hidden]), span, textarea, input')]
     .filter(
       (element) =>
@@ -42,8 +51,7 @@ function scaleText(fontScale) {
     )
     .map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
-      const isFixedSize = element.closest('[role=tab], [role=progressbar], [aria-hidden=true]');
-      return { element, fontSize, lineHeight, scale: isFixedSize ? 1 : fontScale };
+      return { element, fontSize, lineHeight, scale: getScale(element) };
     });
   for (const { element, fontSize, lineHeight, scale } of texts) {
     element.style.fontSize = `calc(${fontSize} * ${scale})`;
@@ -93,6 +101,7 @@ for (const [variantName, variant] of Object.entries(VARIANTS)) {
       test(area, async ({ page }) => {
         const { t } = createI18n(createFormatters(resolveLocale(variant.language, [], null)));
         let loadedDemoUrl;
+        await page.addInitScript((value) => localStorage.setItem('fontScale', value), variant.fontScale ?? 1);
         page.on('pageerror', (error) => expect.soft(error).toBeUndefined());
 
         for (const scene of scenes.filter(({ name }) => scenePattern.test(name))) {
