@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChapterGrid } from '@/components/books/ChapterGrid';
 import { ProgressSummary } from '@/components/books/ProgressSummary';
-import { QueryFallback } from '@/components/books/QueryFallback';
+import { QueryFallback } from '@/components/QueryFallback';
 import { MissingContent, UnknownContent } from '@/components/books/UnavailableContent';
 import { Card, PressableCard } from '@/components/Card';
 import { EditionChip } from '@/components/editions/EditionChip';

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback } from '@/components/books/QueryFallback';
+import { QueryFallback } from '@/components/QueryFallback';
 import { MissingContent, UnknownContent } from '@/components/books/UnavailableContent';
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';

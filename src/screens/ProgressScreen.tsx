@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback } from '@/components/books/QueryFallback';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { MilestonesCard } from '@/components/progress/MilestonesCard';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { QueryFallback } from '@/components/books/QueryFallback';
+import { QueryFallback } from '@/components/QueryFallback';
 import { MissingContent, UnknownContent } from '@/components/books/UnavailableContent';
 import { EditionChip } from '@/components/editions/EditionChip';
 import { Header } from '@/components/Header';

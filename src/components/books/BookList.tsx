@@ -14,7 +14,7 @@ import { RowGroup } from '../RowGroup';
 import { useListContentStyle } from '../Screen';
 import { SectionHeading } from '../SectionHeading';
 import { BookRow } from './BookRow';
-import { QueryFallback } from './QueryFallback';
+import { QueryFallback } from '../QueryFallback';
 
 type ListItem = TestamentProgress | SectionProgress;
 

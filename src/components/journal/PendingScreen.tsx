@@ -3,9 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../EmptyState';
-import { ErrorState } from '../ErrorState';
-import { ScrollScreen } from '../Screen';
-import { SkeletonList } from '../Skeleton';
+import { QueryFallback } from '../QueryFallback';
 
 interface PendingScreenProps {
   header: ReactNode;
@@ -26,16 +24,12 @@ export function PendingScreen({
 }: PendingScreenProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <ScrollScreen header={header} background="surface">
-      {query.isPending && <SkeletonList rowCount={2} />}
-      {query.isError && <ErrorState onRetry={query.refetch} />}
-      {query.isSuccess && (
-        <EmptyState
-          title={missingTitle}
-          message={missingMessage}
-          action={{ label: t('journal.goBack'), onPress: onLeave }}
-        />
-      )}
-    </ScrollScreen>
+    <QueryFallback header={header} background="surface" queries={[query]}>
+      <EmptyState
+        title={missingTitle}
+        message={missingMessage}
+        action={{ label: t('journal.goBack'), onPress: onLeave }}
+      />
+    </QueryFallback>
   );
 }

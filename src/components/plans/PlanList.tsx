@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/design';
 import { PLAN_IDS } from '@/domain/records';
 import { useStartedPlans } from '@/hooks/useStartedPlans';
 
-import { QueryFallback } from '../books/QueryFallback';
+import { QueryFallback } from '../QueryFallback';
 import { ScrollScreen } from '../Screen';
 import { SectionHeading } from '../SectionHeading';
 import { AvailablePlanCard, StartedPlanCard } from './PlanCard';

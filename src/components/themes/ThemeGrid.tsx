@@ -11,7 +11,7 @@ import { useStoreQuery } from '@/hooks/useStoreQuery';
 import { countThemeVerses } from '@/services/themes';
 
 import { AppText } from '../AppText';
-import { QueryFallback } from '../books/QueryFallback';
+import { QueryFallback } from '../QueryFallback';
 import { PressableCard } from '../Card';
 import { IconTile } from '../IconTile';
 import { ScrollScreen } from '../Screen';
