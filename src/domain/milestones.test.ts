@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 
 import { createOutline } from '../../test/outlines';
-import { countRemaining } from './milestoneDistance';
-import { listReadingMilestones, listStreakMilestones } from './milestones';
+import { countRemaining, listReadingMilestones, listStreakMilestones } from './milestones';
 import { MILESTONE_IDS } from './records';
 
 const WHOLE_BIBLE = createOutline({ GEN: 929, MAT: 260 });
@@ -38,15 +37,24 @@ describe('listReadingMilestones', () => {
 
 describe('countRemaining', () => {
   it('has no distance to the whole Bible in an edition of one testament', () => {
-    const inputs = { currentStreak: 0, readChapterCount: 0, outline: NEW_TESTAMENT };
+    const inputs = { currentStreak: 0, bestStreak: 0, readChapterCount: 0, outline: NEW_TESTAMENT };
 
     expect(countRemaining('bible_complete', inputs)).toBeNull();
+  });
+
+  it.each([
+    [29, 28],
+    [30, 0],
+  ])('with a current streak of 2 and a best of %i, is %i for streak_30', (bestStreak, expected) => {
+    const inputs = { currentStreak: 2, bestStreak, readChapterCount: 0, outline: WHOLE_BIBLE };
+
+    expect(countRemaining('streak_30', inputs)).toBe(expected);
   });
 
   it('is zero exactly for the milestones that are reached', () => {
     fc.assert(
       fc.property(fc.nat(120), fc.nat(1189), (currentStreak, readChapterCount) => {
-        const inputs = { currentStreak, readChapterCount, outline: WHOLE_BIBLE };
+        const inputs = { currentStreak, bestStreak: currentStreak, readChapterCount, outline: WHOLE_BIBLE };
 
         expect(MILESTONE_IDS.filter((milestoneId) => countRemaining(milestoneId, inputs) === 0)).toEqual([
           ...listStreakMilestones(currentStreak),

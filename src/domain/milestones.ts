@@ -1,16 +1,17 @@
 import { findBook } from './books';
 import type { Outline } from './outline';
 import type { MilestoneId } from './records';
+import type { Streaks } from './streak';
 
 export const STREAK_TARGETS = { streak_7: 7, streak_30: 30, streak_100: 100 } as const;
+export const STREAK_MILESTONE_IDS = Object.keys(STREAK_TARGETS) as (keyof typeof STREAK_TARGETS)[];
 export const CHAPTER_TARGET = 100;
 
 export function listStreakMilestones(currentStreak: number): MilestoneId[] {
-  const milestoneIds = Object.keys(STREAK_TARGETS) as (keyof typeof STREAK_TARGETS)[];
-  return milestoneIds.filter((milestoneId) => currentStreak >= STREAK_TARGETS[milestoneId]);
+  return STREAK_MILESTONE_IDS.filter((milestoneId) => currentStreak >= STREAK_TARGETS[milestoneId]);
 }
 
-export function hasBothTestaments(outline: Outline): boolean {
+function hasBothTestaments(outline: Outline): boolean {
   return new Set([...outline.books.keys()].map((bookId) => findBook(bookId)?.testament)).size > 1;
 }
 
@@ -21,4 +22,22 @@ export function listReadingMilestones(readChapterCount: number, outline: Outline
     milestoneIds.push('bible_complete');
   }
   return milestoneIds;
+}
+
+export interface MilestoneInputs extends Streaks {
+  readChapterCount: number;
+  outline: Outline;
+}
+
+/** Returns the days or chapters still needed, or null when the edition cannot reach the milestone. */
+export function countRemaining(
+  milestoneId: MilestoneId,
+  { currentStreak, bestStreak, readChapterCount, outline }: MilestoneInputs,
+): number | null {
+  if (milestoneId === 'bible_complete') {
+    return hasBothTestaments(outline) ? outline.chapters.length - readChapterCount : null;
+  }
+  if (milestoneId === 'chapters_100') return Math.max(0, CHAPTER_TARGET - readChapterCount);
+  const target = STREAK_TARGETS[milestoneId];
+  return bestStreak >= target ? 0 : target - currentStreak;
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { addLocalDays, listLocalDates } from './localDate';
-import { calculateStreaks } from './streak';
+import { calculateStreaks, findStreakCompletionDate } from './streak';
 
 const TODAY = '2027-03-10';
 const toDates = (offsets) => offsets.map((offset) => addLocalDays(TODAY, offset));
@@ -38,4 +38,26 @@ it('ignores the order and repetition of dates', () => {
       expect(calculateStreaks([...dates, ...dates], TODAY)).toEqual(calculateStreaks(dates.sort(), TODAY));
     }),
   );
+});
+
+describe('findStreakCompletionDate', () => {
+  it('returns the date on which the first long enough run reached the length', () => {
+    const dates = toDates([0, -1, -2, -6, -7, -8, -9, -11, -12]);
+
+    expect(findStreakCompletionDate(dates, 3)).toBe(addLocalDays(TODAY, -7));
+  });
+
+  it('finds a date exactly when the best streak has the length', () => {
+    const offsetsArbitrary = fc.array(fc.integer({ min: -12, max: 0 }), { maxLength: 20 });
+    fc.assert(
+      fc.property(offsetsArbitrary, fc.integer({ min: 1, max: 6 }), (offsets, dayCount) => {
+        const dates = toDates(offsets);
+
+        expect(findStreakCompletionDate(dates, dayCount) !== undefined).toBe(
+          calculateStreaks(dates, TODAY).bestStreak >= dayCount,
+        );
+      }),
+      { seed: 30 },
+    );
+  });
 });

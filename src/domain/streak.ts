@@ -29,3 +29,15 @@ export function calculateStreaks(reflectionDates: readonly LocalDate[], today: L
   const currentStreak = countRunEndingOn(days.has(todayNumber) ? todayNumber : todayNumber - 1);
   return { currentStreak, bestStreak };
 }
+
+/** Returns the first date on which a run of `reflectionDates` was `dayCount` days long. */
+export function findStreakCompletionDate(
+  reflectionDates: readonly LocalDate[],
+  dayCount: number,
+): LocalDate | undefined {
+  const dates = [...new Set(reflectionDates)].sort();
+  return dates.find((date, index) => {
+    const firstDate = dates[index - (dayCount - 1)];
+    return firstDate !== undefined && toDayNumber(date) - toDayNumber(firstDate) === dayCount - 1;
+  });
+}

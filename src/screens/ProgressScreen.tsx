@@ -52,6 +52,7 @@ export function ProgressScreen({ navigation }: TabScreenProps<'Progress'>): Reac
       <MilestonesCard
         milestones={milestonesQuery.data}
         currentStreak={journalQuery.data.currentStreak}
+        bestStreak={journalQuery.data.bestStreak}
         readChapterCount={readChapterKeys.size}
         outline={active.outline}
       />

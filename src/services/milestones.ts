@@ -1,22 +1,34 @@
 import { whereDateBetween } from '@/database/queries';
-import { addLocalDays } from '@/domain/localDate';
-import { listReadingMilestones, listStreakMilestones, STREAK_TARGETS } from '@/domain/milestones';
+import { addLocalDays, parseLocalDate } from '@/domain/localDate';
+import {
+  listReadingMilestones,
+  listStreakMilestones,
+  STREAK_MILESTONE_IDS,
+  STREAK_TARGETS,
+} from '@/domain/milestones';
 import { createKeyedId, type MilestoneId } from '@/domain/records';
-import { calculateStreaks } from '@/domain/streak';
+import { calculateStreaks, findStreakCompletionDate } from '@/domain/streak';
 
 import { type ActiveEdition, getActiveEdition } from './activeEdition';
 import { getToday, type Services } from './Services';
 import { getSettings } from './settings';
 import { getReadingProgress } from './statistics';
 
-/** Returns the milestones that were not recorded before. */
-function recordMilestones({ store }: Services, reachedIds: readonly MilestoneId[]): Promise<MilestoneId[]> {
+/** Returns the milestones that were not recorded before. `achievedAt` is limited to the present, its default. */
+function recordMilestones(
+  { store }: Services,
+  reachedIds: readonly MilestoneId[],
+  achievedAt = Infinity,
+): Promise<MilestoneId[]> {
   return store.transact(async (transaction) => {
     const recordedIds = (await store.records.listLive('milestone')).map(({ milestoneId }) => milestoneId);
     const newIds = reachedIds.filter((milestoneId) => !recordedIds.includes(milestoneId));
     for (const milestoneId of newIds) {
       const id = createKeyedId('milestone', milestoneId);
-      await transaction.saveRecord('milestone', id, { milestoneId, achievedAt: transaction.now });
+      await transaction.saveRecord('milestone', id, {
+        milestoneId,
+        achievedAt: Math.min(achievedAt, transaction.now),
+      });
     }
     return newIds;
   });
@@ -40,9 +52,20 @@ export async function recordReadingMilestones(
   return recordMilestones(services, listReadingMilestones(readChapterKeys.size, active.outline));
 }
 
+/** Merged reflections can complete a run that has since ended. Each milestone takes the date that completed it. */
+async function recordPastStreakMilestones(services: Services): Promise<void> {
+  const today = getToday(services);
+  const reflections = await services.store.records.listLive('reflection');
+  const dates = reflections.map(({ localDate }) => localDate).filter((localDate) => localDate <= today);
+  for (const milestoneId of STREAK_MILESTONE_IDS) {
+    const localDate = findStreakCompletionDate(dates, STREAK_TARGETS[milestoneId]);
+    if (localDate) await recordMilestones(services, [milestoneId], parseLocalDate(localDate).getTime());
+  }
+}
+
 /** For records that arrived by sync or restore, which are not celebrated. */
 export async function recordAllMilestones(services: Services): Promise<void> {
-  await recordStreakMilestones(services);
+  await recordPastStreakMilestones(services);
   const active = await getActiveEdition(services, (await getSettings(services)).editionId);
   if (active) await recordReadingMilestones(services, active);
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { RecordRepository } from '@/database/RecordRepository';
 import { listLocalDates } from '@/domain/localDate';
-import { recordAllMilestones } from '@/services/milestones';
+import { recordAllMilestones, recordStreakMilestones } from '@/services/milestones';
 import { updateSettings } from '@/services/settings';
 
 import { addChapterRead, addReflections } from '../factories';
@@ -114,7 +114,7 @@ describe('streaks and milestones', () => {
     const device = await createDevice();
     await addReflections(device, listLocalDates('2027-03-03', 8));
     await addChapterRead(device, 'GEN', 1);
-    await recordAllMilestones(device.services);
+    await recordStreakMilestones(device.services);
 
     await launchApp(device, 'progress');
 
@@ -125,6 +125,29 @@ describe('streaks and milestones', () => {
       '100 chapters, 99 to go',
       'Whole Bible, 1,188 to go',
     ]);
+  });
+
+  it('dates a milestone of merged reflections by the day that completed an ended run', async () => {
+    const device = await createDevice();
+    await addReflections(device, listLocalDates('2027-01-01', 34));
+    await recordAllMilestones(device.services);
+
+    await launchApp(device, 'progress');
+
+    expect((await listLabels('listitem')).slice(0, 3)).toEqual([
+      '7-day streak, Reached on Jan 7, 2027',
+      '30-day streak, Reached on Jan 30, 2027',
+      '100-day streak, 100 to go',
+    ]);
+  });
+
+  it('records no milestone that a date after today would complete', async () => {
+    const device = await createDevice();
+    await addReflections(device, listLocalDates('2027-03-05', 7));
+
+    await recordAllMilestones(device.services);
+
+    expect(await device.listRecords('milestone')).toEqual([]);
   });
 
   it('keeps a milestone after its streak has ended', async () => {

@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
-import { addLocalDays, listLocalDates } from '@/domain/localDate';
+import { addLocalDays, listLocalDates, parseLocalDate } from '@/domain/localDate';
 import { purgeExpiredRecords } from '@/services/purge';
 import { recordStreakMilestones } from '@/services/milestones';
 import { getSettings } from '@/services/settings';
@@ -197,7 +197,7 @@ it('records streak_7 once when a merge takes the streak from 6 to 9', async () =
   await syncInOrder(phone, tablet, phone, tablet, phone, tablet);
 
   expect(await phone.listRecords('milestone')).toMatchObject([
-    { milestoneId: 'streak_7', achievedAt: phone.time },
+    { milestoneId: 'streak_7', achievedAt: parseLocalDate(addLocalDays(TODAY, -2)).getTime() },
   ]);
   expect(await tablet.listRecords('milestone')).toEqual(await phone.listRecords('milestone'));
   expect(await recordStreakMilestones(phone.services)).toEqual([]);

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { BORDER_WIDTH, RADIUS, SIZE, SPACING } from '@/constants/design';
-import { countRemaining, type MilestoneInputs } from '@/domain/milestoneDistance';
-import { CHAPTER_TARGET, STREAK_TARGETS } from '@/domain/milestones';
+import { CHAPTER_TARGET, countRemaining, type MilestoneInputs, STREAK_TARGETS } from '@/domain/milestones';
 import { type Milestone, MILESTONE_IDS, type MilestoneId } from '@/domain/records';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createStyleHook } from '@/hooks/useTheme';
@@ -50,7 +49,7 @@ function MilestoneItem({ milestoneId, achievedAt, remainingCount, isColumn }: Mi
 
   function getDistance(): string {
     if (remainingCount === null) return t('bible.notInEdition');
-    // A change of edition can satisfy a milestone before the next write records it.
+    // A change of edition, or a reflection for a past date, can satisfy a milestone before it is recorded.
     if (remainingCount === 0) return t('bible.progress.milestones.reached');
     return t('bible.progress.milestones.remaining', { count: remainingCount });
   }
