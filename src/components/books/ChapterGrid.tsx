@@ -11,8 +11,10 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
-const PHONE_COLUMN_COUNT = 5;
-const TABLET_COLUMN_COUNT = 8;
+// Five and eight columns. Yoga adds widths as 32-bit floats, so exact fractions overflow the row and wrap
+// its last cell at some screen densities.
+const PHONE_COLUMN_WIDTH = '19.99%';
+const TABLET_COLUMN_WIDTH = '12.49%';
 
 interface ChapterGridProps {
   /** One book's printed chapters, such as `outline.books.get(bookId)`. */
@@ -35,7 +37,7 @@ export function ChapterGrid({
   const { formatNumber } = useFormatters();
   const styles = useStyles();
   const isTablet = useWindowDimensions().width >= SIZE.contentMaxWidth;
-  const widthStyle = { width: `${100 / (isTablet ? TABLET_COLUMN_COUNT : PHONE_COLUMN_COUNT)}%` } as const;
+  const widthStyle = { width: isTablet ? TABLET_COLUMN_WIDTH : PHONE_COLUMN_WIDTH } as const;
   return (
     <View style={styles.grid}>
       {chapters.map((ref) => {
