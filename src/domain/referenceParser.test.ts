@@ -57,6 +57,19 @@ describe('parseReference', () => {
     expect(bookIds).toEqual(BOOKS.map((book) => book.id));
   });
 
+  it.each(LANGUAGES)('reads no full name of another language as a different book in %s', (language) => {
+    const misreadNames = BOOKS.flatMap((book) =>
+      Object.values(book.names).filter(
+        (name) => (parseReference(`${name} 1`, language)?.bookId ?? book.id) !== book.id,
+      ),
+    );
+    expect(misreadNames).toEqual([]);
+  });
+
+  it('rejects an abbreviation of another language', () => {
+    expect(parseReference('Offb 21', 'en')).toBeNull();
+  });
+
   it('accepts an unambiguous prefix', () => {
     expect(parseReference('Deuter 6', 'en')).toEqual({ bookId: 'DEU', chapter: 6 });
   });

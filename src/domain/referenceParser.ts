@@ -2,7 +2,7 @@
 // of source. This parser reuses the names in books.json, so every name that the app displays can be typed.
 import { MAX_QUERY_LENGTH } from '@/constants/limits';
 import { BOOKS, type Book } from '@/domain/books';
-import type { Language } from '@/domain/language';
+import { type Language, LANGUAGES } from '@/domain/language';
 import { normalizeSearchText } from '@/domain/searchText';
 
 export type ParsedReference = { bookId: string; chapter: number; verse?: number };
@@ -27,6 +27,7 @@ const ORDINAL_PREFIXES = [
 ] as const;
 
 const aliasesByLanguage = new Map<Language, BookAlias[]>();
+let fullNameAliases: BookAlias[] | undefined;
 
 function createBookKey(normalizedName: string): string {
   return ORDINAL_PREFIXES.reduce(
@@ -35,9 +36,11 @@ function createBookKey(normalizedName: string): string {
   ).replaceAll(' ', '');
 }
 
-function createAliases(book: Book, language: Language): BookAlias[] {
-  const spellings = [book.names[language], ...book.abbreviations[language]];
-  if (book.referenceNames) spellings.push(book.referenceNames[language]);
+function listNames({ names, referenceNames }: Book, language: Language): string[] {
+  return referenceNames ? [names[language], referenceNames[language]] : [names[language]];
+}
+
+function createAliases(book: Book, spellings: readonly string[]): BookAlias[] {
   return spellings.map((spelling) => ({
     book,
     spelling: spelling.toLowerCase(),
@@ -46,19 +49,37 @@ function createAliases(book: Book, language: Language): BookAlias[] {
 }
 
 function getAliases(language: Language): BookAlias[] {
-  const aliases = aliasesByLanguage.get(language) ?? BOOKS.flatMap((book) => createAliases(book, language));
+  const aliases =
+    aliasesByLanguage.get(language) ??
+    BOOKS.flatMap((book) =>
+      createAliases(book, [...listNames(book, language), ...book.abbreviations[language]]),
+    );
   aliasesByLanguage.set(language, aliases);
   return aliases;
 }
 
-/** Returns the exact matches of `key`, or else its prefix matches; in each case `language` precedes English. */
+/** The names in every language. Abbreviations are omitted, because they conflict between languages. */
+function getFullNameAliases(): BookAlias[] {
+  fullNameAliases ??= BOOKS.flatMap((book) =>
+    LANGUAGES.flatMap((language) => createAliases(book, listNames(book, language))),
+  );
+  return fullNameAliases;
+}
+
+/**
+ * Returns the exact matches of `key`, or else its prefix matches; in each case `language` precedes English.
+ * A full name in another language comes last, for a reader whose edition is not in the interface language.
+ */
 function findMatchingAliases(key: string, language: Language): BookAlias[] {
   const aliasLists = [getAliases(language), getAliases('en')];
   const exactMatches = aliasLists.map((aliases) => aliases.filter((alias) => alias.key === key));
   const prefixMatches = aliasLists.map((aliases) =>
     aliases.filter((alias) => key.length >= MIN_PREFIX_LENGTH && alias.key.startsWith(key)),
   );
-  return [...exactMatches, ...prefixMatches].find((matches) => matches.length > 0) ?? [];
+  return (
+    [...exactMatches, ...prefixMatches].find((matches) => matches.length > 0) ??
+    getFullNameAliases().filter((alias) => alias.key === key)
+  );
 }
 
 function findUniqueBook(aliases: BookAlias[]): Book | undefined {
@@ -84,8 +105,9 @@ function createReference(book: Book, chapter: number, verse?: number): ParsedRef
 }
 
 /**
- * Parses a reference typed in `language` or English. A range or list gives its first verse.
- * The numbers are returned as typed: the caller checks that its edition has the chapter and verse.
+ * Parses a reference typed in `language` or English, or with a full book name in any language.
+ * A range or list gives its first verse. The numbers are returned as typed: the caller checks that its
+ * edition has the chapter and verse.
  */
 export function parseReference(input: string, language: Language): ParsedReference | null {
   if (input.length > MAX_QUERY_LENGTH) return null;

@@ -30,12 +30,13 @@ export function SearchScreen(): ReactNode {
   const results = useScriptureSearch(input.deferredText, scope);
   const jump = useReferenceJump(input.deferredText);
 
+  // After a change of edition the previous results stay until the new index loads, so each names its edition.
   const openResult = useCallback(
-    (printed: Anchor, searchText: string) => {
+    (printed: Anchor & { editionId: string }, searchText: string) => {
       void runWrite((services) => addRecentSearch(services, searchText));
-      openAnchor({ ...printed, editionId: edition.id });
+      openAnchor(printed);
     },
-    [runWrite, openAnchor, edition.id],
+    [runWrite, openAnchor],
   );
 
   // `jump` can still be that of the previous keystroke, so the submitted text is read again.
@@ -43,7 +44,7 @@ export function SearchScreen(): ReactNode {
     if (input.isTooLong || input.text.trim() === '') return;
     void runWrite(async (services) => {
       const target = await findReferenceJump(services, edition, input.text, language);
-      if (target && target.missingVerse === undefined) openAnchor({ ...target, editionId: edition.id });
+      if (target && target.missingVerse === undefined) openAnchor(target);
       await addRecentSearch(services, input.text);
     });
   }

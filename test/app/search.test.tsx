@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { RowStore } from '@/database/RowStore';
 import { CHAPTER_SEARCH_TABLE } from '@/database/schema';
+import { LANGUAGES } from '@/domain/language';
 import { parseSearchQuery } from '@/domain/searchQuery';
 import { installPack } from '@/services/editions/installPack';
 import { findMatches } from '@/services/search/findMatches';
@@ -104,6 +105,26 @@ describe('scripture search', () => {
     await press(/^Psalm 22:1/);
 
     expect(await screen.findByRole('button', { name: /^1 .*my shepherd/ })).toBeOnTheScreen();
+  });
+
+  it('opens the same verse from a result of the previous edition while the new index loads', async () => {
+    await searchOn(await createDevice({ editionIds: ['en-kjv', 'en-dra'] }), 'shepherd want');
+    await press(/^Psalm 23:1/);
+    const { fetchByIds } = RowStore.prototype;
+    const fetchSpy = jest.spyOn(RowStore.prototype, 'fetchByIds').mockImplementation(function (table, ids) {
+      return table === CHAPTER_SEARCH_TABLE
+        ? new Promise(() => undefined)
+        : fetchByIds.call(this, table, ids);
+    });
+    await press('Change edition, KJV');
+    await press(/^Douay/, 'radio');
+    await screen.findByRole('button', { name: 'Psalm 22, choose a passage' });
+    await press('Back');
+
+    await press(/^Psalm 23:1/);
+
+    expect(await screen.findByRole('button', { name: 'Psalm 22, choose a passage' })).toBeOnTheScreen();
+    fetchSpy.mockRestore();
   });
 
   it('filters by testament', async () => {
@@ -212,6 +233,21 @@ describe('a typed reference', () => {
     ['jn 3:5', 'JON'],
   ])('reads "%s" in Portuguese as the book that has it, %s', async (input, bookId) => {
     expect(await findJump('en-kjv', input, 'pt')).toMatchObject({ bookId });
+  });
+
+  it.each(LANGUAGES)('is read in each usual notation with the interface in %s', async (language) => {
+    const device = await createDevice();
+    const { edition } = await device.getActiveEdition();
+    const inputs = ['jn 3:16', 'Joh 3,16', 'João 3.16', 'يوحنا ٣:١٦', '1 Cor 13'];
+
+    const jumps = await Promise.all(
+      inputs.map((input) => findReferenceJump(device.services, edition, input, language)),
+    );
+
+    expect(jumps).toMatchObject([
+      ...Array(4).fill({ bookId: 'JHN', chapter: 3, verse: 16 }),
+      { bookId: '1CO', chapter: 13, verse: null },
+    ]);
   });
 
   it("uses the edition's printed numbers", async () => {

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 
-import type { Passage } from '@/domain/scripture';
+import type { Anchor } from '@/domain/scripture';
 import type { MatchedPassage } from '@/hooks/useScriptureSearch';
 
 import { PassageCard } from '../passages/PassageCard';
@@ -8,7 +8,7 @@ import { MarkedSpans } from './MarkedSpans';
 
 interface MatchedPassageCardProps {
   match: MatchedPassage;
-  onOpen: (passage: Passage, searchText: string) => void;
+  onOpen: (printed: Anchor & { editionId: string }, searchText: string) => void;
 }
 
 /** Memoized, so that a keystroke does not render the previous results again. */
@@ -18,7 +18,11 @@ export const MatchedPassageCard = memo(function MatchedPassageCard({
 }: MatchedPassageCardProps): ReactNode {
   const { passage, ranges, searchText } = match;
   return (
-    <PassageCard reference={passage} passage={passage} onPress={() => onOpen(passage, searchText)}>
+    <PassageCard
+      reference={passage}
+      passage={passage}
+      onPress={() => onOpen({ ...passage, editionId: passage.edition.id }, searchText)}
+    >
       <MarkedSpans text={passage.text} ranges={ranges} />
     </PassageCard>
   );

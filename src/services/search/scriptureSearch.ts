@@ -70,8 +70,9 @@ export async function loadMatchedPassages(
   });
 }
 
-/** Where a typed reference leads, in printed numbers. */
+/** Where a typed reference leads, in the printed numbers of `editionId`. */
 export interface ReferenceJump extends Anchor {
+  editionId: string;
   /** Null for a whole chapter. */
   passage: Passage | null;
   /** The typed verse, when the chapter lacks it. */
@@ -97,10 +98,11 @@ export async function findReferenceJump(
     const chapter = chaptersByKey.get(toChapterKey(printed));
     if (!chapter) return [];
     const verse = chapter.verses.find((candidate) => candidate.verse === typedVerse);
+    const target = { ...printed, editionId: edition.id };
     return [
       verse
-        ? { ...printed, verse: verse.verse, passage: createPassage(edition, printed, verse) }
-        : { ...printed, verse: null, passage: null, missingVerse: typedVerse },
+        ? { ...target, verse: verse.verse, passage: createPassage(edition, printed, verse) }
+        : { ...target, verse: null, passage: null, missingVerse: typedVerse },
     ];
   });
   return jumps.find(({ missingVerse }) => missingVerse === undefined) ?? jumps[0] ?? null;
