@@ -38,8 +38,8 @@ describe('BOOKS', () => {
       expect(BOOKS.filter((book) => !book.names[language])).toEqual([]);
     });
 
-    it('displays abbreviations of at most five characters', () => {
-      expect(BOOKS.filter((book) => !/^.{1,5}$/.test(book.abbreviations[language][0] ?? ''))).toEqual([]);
+    it('displays abbreviations of at most four characters, which fit a tile', () => {
+      expect(BOOKS.filter((book) => !/^.{1,4}$/.test(book.abbreviations[language][0] ?? ''))).toEqual([]);
     });
 
     it('has no name or abbreviation shared by two books', () => {
