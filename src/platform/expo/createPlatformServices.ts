@@ -4,6 +4,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import type { PlatformServices } from '@/platform/PlatformServices';
 
 import { resolveApiUrl } from './apiUrl';
+import { createClock } from './clock';
 import { createDatabaseAdapter } from './databaseAdapter';
 import { deviceAuthentication } from './deviceAuthentication';
 import { files } from './files';
@@ -30,7 +31,7 @@ export function createPlatformServices(): PlatformServices {
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
     getFirstWeekday,
     computeSha256,
-    clock: { now: () => Date.now() },
+    clock: createClock(),
     deviceAuthentication,
     files,
     layoutDirection,
