@@ -61,3 +61,19 @@ describe('numbers', () => {
     expect(createI18n(getFormatters('de')).t('app.streak', { count: 1200 })).toContain('1.200');
   });
 });
+
+describe('an engine that formats Arabic with Arabic-Indic digits', () => {
+  const formatters = createFormatters({ language: 'ar', tag: 'ar-EG-u-nu-arab', firstWeekday: 6 });
+
+  it('gives a date ASCII digits', () => {
+    expect(formatters.formatDate('2027-01-10', 'monthYear')).toBe('يناير 2027');
+  });
+
+  it('gives a number ASCII digits and separators', () => {
+    expect(formatters.formatNumber(1234567890.5)).toBe('1,234,567,890.5');
+  });
+
+  it('gives a percentage an ASCII sign', () => {
+    expect(formatters.formatPercent(12.4)).toContain('12.4%');
+  });
+});

@@ -39,6 +39,16 @@ function memoize<Key, Value>(create: (key: Key) => Value): (key: Key) => Value {
   return (key) => values.get(key) ?? values.set(key, create(key)).get(key)!;
 }
 
+const ARABIC_NUMBER_CHARACTERS = '٠١٢٣٤٥٦٧٨٩٪٫٬';
+const ASCII_NUMBER_CHARACTERS = '0123456789%.,';
+
+/** Hermes on iOS ignores the numbering system of a locale tag. */
+function convertNumbersToAscii(text: string): string {
+  return text.replace(/[\u0660-\u066c]/g, (character) =>
+    ASCII_NUMBER_CHARACTERS.charAt(ARABIC_NUMBER_CHARACTERS.indexOf(character)),
+  );
+}
+
 export function createFormatters(locale: Locale): Formatters {
   const { language, tag } = locale;
   const numberFormat = new Intl.NumberFormat(tag, { maximumFractionDigits: 1 });
@@ -51,14 +61,15 @@ export function createFormatters(locale: Locale): Formatters {
   );
   // A kept formatter would stay in the time zone that it was made in, so it is given the wall-clock time as UTC.
   const formatWallClock = (date: Date, style: DateStyle): string =>
-    getDateFormat(style).format(date.getTime() - date.getTimezoneOffset() * 60_000);
+    convertNumbersToAscii(getDateFormat(style).format(date.getTime() - date.getTimezoneOffset() * 60_000));
+  const formatNumber = (value: number): string => convertNumbersToAscii(numberFormat.format(value));
 
   return {
     ...locale,
-    formatNumber: (value) => numberFormat.format(value),
+    formatNumber,
     formatPercent: (percent, maxFractionDigits = 1) =>
-      getPercentFormat(maxFractionDigits).format(percent / 100),
-    formatMegabytes: (sizeBytes) => numberFormat.format(sizeBytes / BYTES_PER_MEGABYTE),
+      convertNumbersToAscii(getPercentFormat(maxFractionDigits).format(percent / 100)),
+    formatMegabytes: (sizeBytes) => formatNumber(sizeBytes / BYTES_PER_MEGABYTE),
     formatDate: (localDate, style) => formatWallClock(parseLocalDate(localDate), style),
     formatTimestamp: (timestamp, style) => formatWallClock(new Date(timestamp), style),
     formatReference: (reference) => formatReference(reference, language),
