@@ -1,14 +1,23 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, type ModalProps, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/design';
 import { useIsAppLocked } from '@/hooks/useAppLock';
+import { useSideInsetStyle } from '@/hooks/useSideInsetStyle';
 import { createStyleHook } from '@/hooks/useTheme';
 
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+import { ErrorToastOutlet } from './ToastProvider';
+
+/** With the default, an iPhone in landscape rotates to portrait to show a modal. */
+const SUPPORTED_ORIENTATIONS: ModalProps['supportedOrientations'] = [
+  'portrait',
+  'portrait-upside-down',
+  'landscape',
+];
 
 export interface SheetProps extends SheetPanelProps {
   isVisible: boolean;
@@ -18,12 +27,15 @@ export interface SheetProps extends SheetPanelProps {
 export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const sideInsetStyle = useSideInsetStyle();
   const isMotionReduced = useReducedMotion();
   // A native modal is drawn above every view, the lock screen included.
   const isAppLocked = useIsAppLocked();
+  const isShown = isVisible && !isAppLocked;
   return (
     <Modal
-      visible={isVisible && !isAppLocked}
+      visible={isShown}
+      supportedOrientations={SUPPORTED_ORIENTATIONS}
       aria-label={panelProps.title}
       transparent
       statusBarTranslucent
@@ -33,7 +45,7 @@ export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactNode {
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + SPACING.xxl }]}
+        style={[styles.scrim, sideInsetStyle, { paddingTop: insets.top + SPACING.xxl }]}
       >
         <Pressable
           aria-hidden
@@ -44,6 +56,7 @@ export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactNode {
         />
         <SheetPanel {...panelProps} />
       </KeyboardAvoidingView>
+      {isShown && <ErrorToastOutlet />}
     </Modal>
   );
 }

@@ -10,6 +10,7 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useServices } from '@/hooks/useServices';
+import { useSideInsetStyle } from '@/hooks/useSideInsetStyle';
 import { useTheme } from '@/hooks/useTheme';
 import { AboutScreen } from '@/screens/AboutScreen';
 import { AccountScreen } from '@/screens/AccountScreen';
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactNode {
   const { reminders } = useServices().platform;
   const { colors, isDark } = useTheme();
   const direction = useLayoutDirection();
+  const sideInsetStyle = useSideInsetStyle();
   const isOnboarded = usePreferences().activeEdition !== null;
   const navigationRef = useNavigationContainerRef<StackParams>();
 
@@ -59,6 +61,9 @@ export function RootNavigator(): ReactNode {
     };
   }, [colors, isDark]);
 
+  // Onboarding has none of the screens that a link names.
+  const linking = useMemo(() => ({ ...LINKING, filter: () => isOnboarded }), [isOnboarded]);
+
   useEffect(
     () =>
       reminders.subscribeToOpen(() => {
@@ -69,8 +74,8 @@ export function RootNavigator(): ReactNode {
   );
 
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} direction={direction} linking={LINKING}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <NavigationContainer ref={navigationRef} theme={theme} direction={direction} linking={linking}>
+      <Stack.Navigator screenOptions={{ headerShown: false, contentStyle: sideInsetStyle }}>
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
