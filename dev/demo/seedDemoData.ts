@@ -4,6 +4,7 @@ import type { Transaction } from '@/database/Transaction';
 import { DAILY_ENTRIES, getDayIndex, getQuestion } from '@/domain/dailyEntry';
 import type { Language } from '@/domain/language';
 import { addLocalDays, type LocalDate, parseLocalDate } from '@/domain/localDate';
+import { CHAPTER_TARGET } from '@/domain/milestones';
 import { getCanonicalRange } from '@/domain/readChapters';
 import { createKeyedId, HIGHLIGHT_COLORS } from '@/domain/records';
 import { toVerseKey, toVerseRef } from '@/domain/scripture';
@@ -65,14 +66,22 @@ async function addChapterRead(
   index: number,
 ): Promise<void> {
   const chapter = active.outline.chapters[index % active.outline.chapters.length]!;
+  const readAt = parseLocalDate(localDate).getTime() + index;
   await transaction.saveRecord('chapterRead', createUuid(), {
     ...getCanonicalRange(chapter),
     editionId: active.edition.id,
     bookId: chapter.bookId,
     chapter: chapter.chapter,
     localDate,
-    readAt: parseLocalDate(localDate).getTime() + index,
+    readAt,
   });
+  if (index + 1 === CHAPTER_TARGET) {
+    const milestoneId = 'chapters_100';
+    await transaction.saveRecord('milestone', createKeyedId('milestone', milestoneId), {
+      milestoneId,
+      achievedAt: readAt,
+    });
+  }
 }
 
 /** Adds history up to yesterday. An edition must be installed. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { BORDER_WIDTH, RADIUS, SIZE, SPACING } from '@/constants/design';
+import { BORDER_WIDTH, RADIUS, scaleSize, SIZE, SPACING } from '@/constants/design';
 import { CHAPTER_TARGET, countRemaining, type MilestoneInputs, STREAK_TARGETS } from '@/domain/milestones';
 import { type Milestone, MILESTONE_IDS, type MilestoneId } from '@/domain/records';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -11,6 +11,9 @@ import { createStyleHook } from '@/hooks/useTheme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { ProgressCard } from './ProgressCard';
+
+/** Gives three columns on a phone, where a fifth of the width splits long words, and five on a tablet. */
+const MIN_COLUMN_WIDTH = scaleSize(92);
 
 function Medal({ milestoneId, isReached }: { milestoneId: MilestoneId; isReached: boolean }): ReactNode {
   const { formatNumber } = useFormatters();
@@ -81,7 +84,7 @@ interface MilestonesCardProps extends MilestoneInputs {
   milestones: readonly Milestone[];
 }
 
-/** Five columns, or five rows on a narrow screen and with large text. */
+/** A grid of medals, or rows on a narrow screen and with large text. */
 export function MilestonesCard({ milestones, ...inputs }: MilestonesCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -105,8 +108,21 @@ export function MilestonesCard({ milestones, ...inputs }: MilestonesCardProps): 
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  columns: { flexDirection: 'row', gap: SPACING.xs, marginHorizontal: -SPACING.xs },
-  column: { flex: 1, alignItems: 'center', gap: SPACING.sm },
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.xs,
+    rowGap: SPACING.lg,
+    marginHorizontal: -SPACING.xs,
+  },
+  column: {
+    flexBasis: MIN_COLUMN_WIDTH,
+    flexGrow: 1,
+    maxWidth: '33%',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
   columnText: { alignSelf: 'stretch', gap: SPACING.xxs },
   rows: { gap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

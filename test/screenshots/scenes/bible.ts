@@ -22,7 +22,7 @@ async function startPlanTenDaysAgo(page, t) {
 }
 
 async function openTab(page, t, ...nameKeys) {
-  for (const nameKey of nameKeys) await page.getByRole('tab', { name: t(nameKey) }).click();
+  for (const nameKey of nameKeys) await page.getByRole('tab', { name: t(nameKey), exact: true }).click();
 }
 
 function createNewTestamentScene(name, ...tabNameKeys): Scene {
@@ -53,6 +53,11 @@ export const SCENES: Scene[] = [
     name: 'progress-sections',
     path: '/progress',
     prepare: (page, t) => findButton(page, t('bible.progress.byBook')).scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'progress-milestones',
+    path: '/progress',
+    prepare: (page) => page.getByRole('listitem').last().scrollIntoViewIfNeeded(),
   },
   {
     name: 'book-next-chapter',

@@ -25,6 +25,12 @@ export const SCENES: Scene[] = [
     path: `/library?segment=${segment}`,
     hasReadStates: segment === 'favorites',
   })),
+  {
+    name: 'library-highlights-filtered-empty',
+    path: '/library?segment=highlights',
+    demo: 'empty',
+    prepare: (page, t) => page.getByRole('radio', { name: t('app.colors.yellow') }).click(),
+  },
   { name: 'search-introduction', path: '/search' },
   { name: 'journal-search-introduction', path: '/journal/search' },
   { name: 'journal-search-results', path: '/journal/search', prepare: (page) => typeSearch(page, 'writing') },
@@ -35,6 +41,7 @@ export const SCENES: Scene[] = [
     demo: 'empty',
     prepare: (page) => typeSearch(page, 'reference'),
   },
+  { name: 'search-verse-missing', path: '/search', demo: 'empty', prepare: typeText('John 3:99') },
   { name: 'search-no-results', path: '/search', demo: 'empty', prepare: typeText('xylophone') },
   { name: 'search-too-long', path: '/search', demo: 'empty', prepare: typeText('word '.repeat(50)) },
   {
