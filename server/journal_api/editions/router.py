@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Annotated
 
-from fastapi import APIRouter, HTTPException, status
+from fastapi import APIRouter, HTTPException, Response, status
 from fastapi import Path as PathParameter
 from fastapi.responses import FileResponse
 
@@ -22,8 +22,10 @@ def create_editions_router(pack_directory: Path) -> APIRouter:
     pack_paths = {entry.id: get_pack_path(pack_directory, entry.id) for entry in load_catalog()}
 
     @router.get("", operation_id="listEditions")
-    def list_editions() -> list[Edition]:
+    def list_editions(response: Response) -> list[Edition]:
         """List the editions whose packs are built, in catalog order."""
+        # A cached hash would fail the verification of a rebuilt pack.
+        response.headers["Cache-Control"] = "no-cache"
         return [edition for path in pack_paths.values() if (edition := find_edition(path))]
 
     @router.get(

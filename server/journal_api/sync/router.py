@@ -26,7 +26,9 @@ async def pull_records(
 ) -> Response:
     """Return the next page of records whose sequence is greater than `since`, in order."""
     page = await context.database.run_in_thread(load_page, context, session_id, since)
-    return Response(render_page(page), media_type="application/json")
+    # Both phone systems have an HTTP disk cache, which would keep the text after a sign-out.
+    headers = {"Cache-Control": "no-store"}
+    return Response(render_page(page), media_type="application/json", headers=headers)
 
 
 @router.post(

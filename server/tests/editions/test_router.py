@@ -50,6 +50,10 @@ def test_lists_a_built_edition_with_its_size_and_hash(client, pack_directory):
     ]
 
 
+def test_requires_caches_to_revalidate_the_list(client):
+    assert client.get("/editions").headers["Cache-Control"] == "no-cache"
+
+
 def test_lists_nothing_before_the_first_build(client):
     assert list_ids(client) == []
 

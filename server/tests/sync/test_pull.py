@@ -21,6 +21,10 @@ def test_renders_a_page_that_matches_the_published_schema(phone):
     assert page.model_dump(by_alias=True) == response.json()
 
 
+def test_forbids_caching_a_page(phone):
+    assert phone.send_pull().headers["Cache-Control"] == "no-store"
+
+
 def test_keeps_the_cursor_when_nothing_changed(phone):
     phone.push(create_note())
     assert phone.pull(since=1) == {"records": [], "nextCursor": 1, "hasMore": False}
