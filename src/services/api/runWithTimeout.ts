@@ -5,12 +5,17 @@ export async function runWithTimeout<Result>(
   request: (signal: AbortSignal) => Promise<Result>,
   signal?: AbortSignal,
 ): Promise<Result> {
+  if (signal?.aborted) throw new Error('The request was aborted before it started');
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
+  // On Android, expo/fetch does not reject an aborted body read: it returns a part of the body, or stays pending.
+  const abortPromise = new Promise<never>((_resolve, reject) => {
+    controller.signal.addEventListener('abort', () => reject(new Error('The request was aborted')));
+  });
   const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
   signal?.addEventListener('abort', abortRequest);
   try {
-    return await request(controller.signal);
+    return await Promise.race([request(controller.signal), abortPromise]);
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener('abort', abortRequest);

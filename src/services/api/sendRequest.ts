@@ -1,7 +1,7 @@
 import type { ApiSchemas } from './client';
 import { runWithTimeout } from './runWithTimeout';
 
-/** `unreachable` covers a refused connection, a timeout and a body that is not JSON. */
+/** `unreachable` covers a refused connection, a timeout and a body that is missing or is not JSON. */
 export type ApiErrorCode = ApiSchemas['ErrorResponse']['code'] | 'unreachable';
 
 export class ApiError extends Error {
@@ -28,6 +28,8 @@ const CODES_BY_STATUS: Partial<Record<number, ApiErrorCode>> = {
   429: 'rate_limited',
 };
 
+const NO_CONTENT_STATUS = 204;
+
 export function createAuthorizationHeaders(token: string): Record<string, string> {
   return { Authorization: `Bearer ${token}` };
 }
@@ -39,7 +41,11 @@ export async function sendRequest<Data>(
   const { data, response } = await runWithTimeout(request).catch((cause: unknown) => {
     throw new ApiError('unreachable', null, { cause });
   });
-  if (response.ok) return data as Data;
+  if (response.ok) {
+    // On Android, a connection that drops after the headers yields an empty body and no error.
+    if (data === undefined && response.status !== NO_CONTENT_STATUS) throw new ApiError('unreachable');
+    return data as Data;
+  }
   const retryAfterSeconds = Number(response.headers.get('Retry-After')) || null;
   throw new ApiError(CODES_BY_STATUS[response.status] ?? 'unavailable', retryAfterSeconds);
 }

@@ -3,10 +3,10 @@ import * as v from 'valibot';
 import { defineLocalValue } from '@/database/documents';
 import type { CatalogEdition } from '@/domain/editions';
 
+import { runWithTimeout } from '../api/runWithTimeout';
 import type { Services } from '../Services';
-import { DownloadError } from './DownloadError';
+import { classifyErrors, DownloadError } from './DownloadError';
 import { EDITION_METADATA } from './editionMetadata';
-import { sendRequest } from './sendRequest';
 
 /** Null until the first response. */
 export const CACHED_CATALOG = defineLocalValue<CatalogEdition[] | null>('editionCatalog', null);
@@ -20,7 +20,9 @@ const CATALOG_EDITION_SCHEMA = v.object({
 
 /** Fetches and caches the catalog. It omits entries that this app cannot use, such as a newer language's. */
 export async function fetchCatalog({ api, store }: Services, signal: AbortSignal): Promise<CatalogEdition[]> {
-  const { data, response } = await sendRequest(signal, (signal) => api.GET('/editions', { signal }));
+  const { data, response } = await classifyErrors('server', () =>
+    runWithTimeout((signal) => api.GET('/editions', { signal }), signal),
+  );
   if (!Array.isArray(data)) {
     throw new DownloadError('server', `GET /editions returned no list, with status ${response.status}`);
   }

@@ -1,9 +1,9 @@
 import { getPackKey } from '@/database/ScriptureRepository';
 import type { CatalogEdition } from '@/domain/editions';
 
+import { runWithTimeout } from '../api/runWithTimeout';
 import type { Services } from '../Services';
 import { classifyErrors, DownloadError, throwIfAborted } from './DownloadError';
-import { sendRequest } from './sendRequest';
 
 /** Small enough to arrive within the request timeout on a 2G connection. */
 export const CHUNK_SIZE_BYTES = 128 * 1024;
@@ -28,13 +28,10 @@ async function fetchChunk(
   signal: AbortSignal,
 ): Promise<{ bytes: Uint8Array; isWholePack: boolean }> {
   const lastIndex = Math.min(offset + CHUNK_SIZE_BYTES, sizeBytes) - 1;
-  const { data, response } = await sendRequest(signal, (signal) =>
-    api.GET('/editions/{id}/pack', {
-      params: { path: { id } },
-      headers: { Range: `bytes=${offset}-${lastIndex}`, 'If-Range': `"${sha256}"` },
-      parseAs: 'arrayBuffer',
-      signal,
-    }),
+  const headers = { Range: `bytes=${offset}-${lastIndex}`, 'If-Range': `"${sha256}"` };
+  const options = { params: { path: { id } }, headers, parseAs: 'arrayBuffer' } as const;
+  const { data, response } = await classifyErrors('server', () =>
+    runWithTimeout((signal) => api.GET('/editions/{id}/pack', { ...options, signal }), signal),
   );
   if (!data?.byteLength) {
     throw new DownloadError('server', `Pack ${id} returned no bytes, with status ${response.status}`);

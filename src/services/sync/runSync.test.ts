@@ -83,6 +83,7 @@ describe('push', () => {
     ['an outage', () => createErrorResponse(503, 'unavailable'), 'unavailable'],
     ['a full account', () => createErrorResponse(409, 'account_full'), 'account_full'],
     ["a captive portal's page", () => new Response('<html>'), 'unreachable'],
+    ['a response without a body', () => new Response(''), 'unreachable'],
     ['a response without results', () => Response.json({ results: [] }), 'unavailable'],
   ])('keeps the queue after %s', async (_title, createResponse, code) => {
     await addNote(phone);
