@@ -23,9 +23,13 @@ function createSettings(updatedAt, goalsByDate) {
   };
 }
 
-function mergeOnPhone(local, remote, { baseSequence = 1, remoteDeviceId = 'tablet' } = {}) {
+function mergeOnPhone(
+  local,
+  remote,
+  { baseSequence = 1, remoteDeviceId = 'tablet', sentUpdatedAt = undefined } = {},
+) {
   return mergeRecords(
-    { record: local, deviceId: 'phone', baseSequence },
+    { record: local, deviceId: 'phone', baseSequence, sentUpdatedAt },
     { record: remote, deviceId: remoteDeviceId },
     TODAY,
   );
@@ -87,13 +91,19 @@ describe('text', () => {
   });
 
   it("does not treat the device's own earlier version as a conflict", () => {
-    const result = mergeOnPhone(newer, older, { remoteDeviceId: 'phone' });
+    const result = mergeOnPhone(newer, older, { remoteDeviceId: 'phone', sentUpdatedAt: older.updatedAt });
 
     expect(result).toEqual({ record: newer, needsPush: true, losingText: null });
   });
 
   it("takes the device's own current version as the acknowledgement", () => {
-    expect(mergeOnPhone(newer, newer, { remoteDeviceId: 'phone' }).needsPush).toBe(false);
+    const result = mergeOnPhone(newer, newer, { remoteDeviceId: 'phone', sentUpdatedAt: newer.updatedAt });
+
+    expect(result.needsPush).toBe(false);
+  });
+
+  it("keeps the device's own earlier text when this database did not send it", () => {
+    expect(mergeOnPhone(newer, older, { remoteDeviceId: 'phone' }).losingText.record).toBe(older);
   });
 
   it("keeps the local text when the device's own later version comes back", () => {

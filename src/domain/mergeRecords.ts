@@ -12,6 +12,8 @@ export interface RecordVersion {
 export interface LocalVersion extends RecordVersion {
   /** 0 when this version does not derive from one in the account. */
   baseSequence: number;
+  /** The `updatedAt` of the version that this database last sent, while no response to it has arrived. */
+  sentUpdatedAt: number | undefined;
 }
 
 /** Text that must be kept as a TextVersion. */
@@ -98,8 +100,9 @@ export function mergeRecords(local: LocalVersion, remote: RecordVersion, today: 
     const record = local.record.type === 'purged' ? local.record : remote.record;
     return { record, needsPush: false, losingText: null };
   }
-  // The response to an earlier push was lost, so `local` is that version or an edit of it.
-  if (local.deviceId === remote.deviceId && local.record.updatedAt >= remote.record.updatedAt) {
+  // The response to a push was lost, so `local` is that version or an edit of it. The device id alone does not
+  // prove this: a database restored from a system backup lacks what the device pushed after that backup.
+  if (local.deviceId === remote.deviceId && local.sentUpdatedAt === remote.record.updatedAt) {
     const needsPush = local.record.updatedAt > remote.record.updatedAt;
     return { record: local.record, needsPush, losingText: null };
   }

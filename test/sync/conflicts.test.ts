@@ -17,6 +17,7 @@ import {
 import { FakeSyncServer } from './FakeSyncServer';
 import {
   createSignedInDevice,
+  createSystemBackup,
   editNote,
   interceptNextRequest,
   listAllRecords,
@@ -177,6 +178,21 @@ it('makes no other version from edits after a lost push response', async () => {
   await syncInOrder(phone, tablet);
 
   expect(await listAllRecords(tablet, ['note', 'textVersion'])).toMatchObject([{ text: 'Second' }]);
+});
+
+it('keeps the text written after a system backup when the restored phone edits the record offline', async () => {
+  const note = await addSharedNote();
+  const restoreBackup = await createSystemBackup(phone);
+  await editNote(phone, note, 'After the backup');
+  await syncInOrder(phone);
+  await restoreBackup();
+  advanceDays(1);
+
+  await editNote(phone, note, 'After the restore');
+  await syncInOrder(phone);
+
+  expect(await phone.listRecords('note')).toMatchObject([{ text: 'After the restore' }]);
+  expect(await phone.listRecords('textVersion')).toMatchObject([{ text: 'After the backup' }]);
 });
 
 it('pushes an edit that was made while its record was in flight', async () => {

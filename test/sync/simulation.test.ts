@@ -15,6 +15,7 @@ import { addHighlight, addReflection, deleteRecord, saveRecord } from '../factor
 import { FakeSyncServer } from './FakeSyncServer';
 import {
   createSignedInDevice,
+  createSystemBackup,
   interceptNextRequest,
   listAllRecords,
   loseNextResponse,
@@ -51,6 +52,8 @@ class Simulation {
   requiredTexts = new Map();
   /** When each text was first listed in a device's Recently deleted. */
   deletionTimes = new Map();
+  /** The function that restores each device's last system backup. */
+  backupRestorers = new Map();
   textCount = 0;
 
   advanceTime(duration) {
@@ -152,6 +155,15 @@ const ACTIONS = {
     if (!device.isOnline) return;
     await signOut(device.services, 'keep');
     await signIn(device, simulation.server);
+  },
+  async backUpSystem(simulation, device) {
+    simulation.backupRestorers.set(device, await createSystemBackup(device));
+  },
+  /** Syncs first, because a restore erases whatever exists only on the device. */
+  async restoreSystem(simulation, device) {
+    if (!device.isOnline) return;
+    await simulation.syncDevice(device);
+    await simulation.backupRestorers.get(device)?.();
   },
   async purgeAfterTwentyDays(simulation, device) {
     simulation.advanceTime(20 * millisecondsInDay);

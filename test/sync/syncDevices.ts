@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { RECORD_TYPES } from '@/database/recordTables';
+import { RECORD_TABLES, RECORD_TYPES } from '@/database/recordTables';
 import { ACCOUNT_LINK } from '@/services/auth/session';
 import { requestCode, startSession, verifyCode } from '@/services/auth/signIn';
 import { runSync } from '@/services/sync/runSync';
@@ -77,4 +77,18 @@ export function addNotes(device, noteCount, text = 'A note') {
       Array.from({ length: noteCount }, () => transaction.saveRecord('note', randomUUID(), content)),
     ),
   );
+}
+
+/** Copies what a system backup holds of sync. The returned function restores it, and keeps secure storage. */
+export async function createSystemBackup(device) {
+  const { rows } = device.services.store;
+  const tables = [...RECORD_TYPES.map((type) => RECORD_TABLES[type].name), 'local_values'];
+  const savedRows = await Promise.all(tables.map((table) => rows.fetch(table)));
+  return () =>
+    rows.write(async (batch) => {
+      for (const [index, table] of tables.entries()) {
+        for (const id of await rows.fetchIds(table)) batch.delete(table, id);
+        for (const { _status, _changed, ...row } of savedRows[index]) batch.put(table, row);
+      }
+    });
 }

@@ -13,6 +13,8 @@ export interface AccountLink {
   deviceId: string;
   /** Every change of the account up to this sequence is applied. */
   cursor: number;
+  /** The `updatedAt` by record id of the last push, from before it is sent until a run completes. */
+  sentVersions: Record<string, number>;
   lastSyncedAt: number | null;
 }
 

@@ -44,7 +44,8 @@ async function prepareLink(services: Services, { userId, email }: Credentials): 
   const link = await services.store.getDocument(ACCOUNT_LINK);
   if (link?.userId !== userId) {
     await resetSyncState(services);
-    return { status: 'signedIn', userId, email, deviceId: createRandomUuid(), cursor: 0, lastSyncedAt: null };
+    const deviceId = createRandomUuid();
+    return { status: 'signedIn', userId, email, deviceId, cursor: 0, sentVersions: {}, lastSyncedAt: null };
   }
   const isClone = (await services.platform.secureStorage.get(DEVICE_ID_KEY)) !== link.deviceId;
   return { ...link, status: 'signedIn', email, deviceId: isClone ? createRandomUuid() : link.deviceId };

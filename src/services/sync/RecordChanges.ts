@@ -8,6 +8,7 @@ import { type LosingText, mergeRecords } from '@/domain/mergeRecords';
 import { getNextUpdatedAt, getRecordType, type RecordType, type SyncRecord } from '@/domain/records';
 import { describeTextVersion } from '@/domain/text';
 
+import type { AccountLink } from '../auth/session';
 import type { RemoteVersion } from './wireRecords';
 
 interface RecordKey {
@@ -32,7 +33,7 @@ export class RecordChanges {
   constructor(
     private readonly records: RecordRepository,
     private readonly transaction: Transaction,
-    private readonly deviceId: string,
+    private readonly link: AccountLink,
   ) {}
 
   /** Reads with one query per record type. */
@@ -52,8 +53,10 @@ export class RecordChanges {
 
   applyRemoteVersion(remote: RemoteVersion): void {
     const local = this.rowsById.get(remote.record.id);
+    const { deviceId, sentVersions } = this.link;
+    const sentUpdatedAt = sentVersions[remote.record.id];
     const { record, needsPush, losingText } = local?.needsPush
-      ? mergeRecords({ ...local, deviceId: this.deviceId }, remote, toLocalDate(this.transaction.now))
+      ? mergeRecords({ ...local, deviceId, sentUpdatedAt }, remote, toLocalDate(this.transaction.now))
       : { record: remote.record, needsPush: false, losingText: null };
     if (losingText) this.losingTexts.push(losingText);
     if (record === local?.record) {

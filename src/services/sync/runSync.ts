@@ -33,7 +33,7 @@ class SyncRun {
       await this.pullRecords();
       await this.pushRecords();
       await this.transact((transaction, link) =>
-        transaction.putDocument(ACCOUNT_LINK, { ...link, lastSyncedAt: transaction.now }),
+        transaction.putDocument(ACCOUNT_LINK, { ...link, sentVersions: {}, lastSyncedAt: transaction.now }),
       );
     } finally {
       // The pages that were committed before a failure are not pulled again.
@@ -60,7 +60,7 @@ class SyncRun {
     apply: (changes: RecordChanges, cursor: number) => Promise<number>,
   ): Promise<void> {
     await this.transact(async (transaction, link) => {
-      const changes = new RecordChanges(this.services.store.records, transaction, link.deviceId);
+      const changes = new RecordChanges(this.services.store.records, transaction, link);
       const cursor = await apply(changes, link.cursor);
       await changes.saveLosingTexts();
       if (cursor !== link.cursor) transaction.putDocument(ACCOUNT_LINK, { ...link, cursor });
@@ -87,7 +87,7 @@ class SyncRun {
 
   private async pushRecords(): Promise<void> {
     for (;;) {
-      const rows = await this.transact(() => listPushBatch(this.services));
+      const rows = await this.prepareBatch();
       if (rows.length === 0) return;
       const results = await this.sendRows(rows);
       await this.applyResponse(async (changes, cursor) => {
@@ -106,6 +106,16 @@ class SyncRun {
       });
       await yieldToEventLoop();
     }
+  }
+
+  /** Commits which versions are about to be sent, so that a pull recognizes them if the response is lost. */
+  private prepareBatch(): Promise<StoredRecord[]> {
+    return this.transact(async (transaction, link) => {
+      const rows = await listPushBatch(this.services);
+      const sentVersions = Object.fromEntries(rows.map(({ record }) => [record.id, record.updatedAt]));
+      if (rows.length > 0) transaction.putDocument(ACCOUNT_LINK, { ...link, sentVersions });
+      return rows;
+    });
   }
 
   /** Returns the results in the order of `rows`. */
