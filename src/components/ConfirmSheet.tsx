@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from './AppText';
+import { Banner } from './Banner';
 import { Button, type ButtonProps } from './Button';
 import { Sheet } from './Sheet';
 
@@ -9,25 +10,43 @@ export type ConfirmAction = Pick<ButtonProps, 'label' | 'variant' | 'icon' | 'is
   onPress: () => void;
 };
 
-interface ConfirmSheetProps {
-  isVisible: boolean;
+export interface ConfirmQuestion {
   title: string;
   message?: string;
+  warning?: string;
   /** An action does not close the sheet; its handler does. The cancel button is appended. */
   actions: readonly ConfirmAction[];
+}
+
+interface ConfirmSheetProps extends ConfirmQuestion {
+  isVisible: boolean;
+  /** Why an action failed. The sheet shows it, because a toast would render behind the sheet. */
+  errorMessage?: string | null;
   cancelLabel?: string;
   onClose: () => void;
 }
 
-export function ConfirmSheet({ message, actions, cancelLabel, ...sheetProps }: ConfirmSheetProps): ReactNode {
+/** A busy action cannot be cancelled, so the sheet stays open for its result. */
+export function ConfirmSheet({
+  message,
+  warning,
+  actions,
+  errorMessage,
+  cancelLabel,
+  onClose,
+  ...sheetProps
+}: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
+  const isBusy = actions.some((action) => action.isBusy);
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} onClose={() => !isBusy && onClose()}>
       {message !== undefined && (
         <AppText variant="bodySmall" color="textMuted">
           {message}
         </AppText>
       )}
+      {warning ? <Banner tone="error" message={warning} /> : null}
+      {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
       {actions.map((action) => (
         <Button key={action.label} {...action} />
       ))}
@@ -35,7 +54,8 @@ export function ConfirmSheet({ message, actions, cancelLabel, ...sheetProps }: C
         variant="text"
         isCompact={false}
         label={cancelLabel ?? t('common.cancel')}
-        onPress={sheetProps.onClose}
+        isDisabled={isBusy}
+        onPress={onClose}
       />
     </Sheet>
   );

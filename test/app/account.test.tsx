@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { signOut } from '@/services/auth/signOut';
+import { deleteAccount, signOut } from '@/services/auth/signOut';
 import { updateSettings } from '@/services/settings';
 
 import { addNote, addReflection } from '../factories';
@@ -167,6 +167,49 @@ describe("a device with another account's unsynced note", () => {
     await findSyncedStatus();
     expect(server.listRecords(OTHER_EMAIL, 'note')).toEqual([]);
     expect(await device.listRecords('note')).toEqual([]);
+  });
+});
+
+describe('the warning before a removal', () => {
+  const ONLY_COPY_WARNING = /this may be the only copy of the whole journal/;
+  let device;
+  beforeEach(async () => {
+    device = await createSignedInDevice(server);
+    await addNote(device);
+    await syncInOrder(device);
+  });
+
+  async function openRemovalFromAccount() {
+    await launchApp(device, 'settings/account');
+    await press(/^Sign out,/);
+    await press('Remove from this device');
+    await screen.findByRole('button', { name: 'Remove', disabled: false });
+  }
+
+  it('names the only copy after another device deleted the account', async () => {
+    await deleteAccount((await createSignedInDevice(server)).services);
+    await syncInOrder(device);
+    await launchApp(device, 'sign-in');
+    await submitEmail(OTHER_EMAIL);
+    await enterCode(OTHER_EMAIL);
+
+    await press('Remove it from this device');
+
+    expect(await screen.findByText(ONLY_COPY_WARNING)).toBeOnTheScreen();
+  });
+
+  it('names the only copy while offline', async () => {
+    device.isOnline = false;
+
+    await openRemovalFromAccount();
+
+    expect(screen.getByText(ONLY_COPY_WARNING)).toBeOnTheScreen();
+  });
+
+  it('is absent when the server holds everything', async () => {
+    await openRemovalFromAccount();
+
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 });
 

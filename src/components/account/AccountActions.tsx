@@ -2,16 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAccountErrorMessage } from '@/hooks/useAccountErrorMessage';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { deleteAccount, signOut } from '@/services/auth/signOut';
 
-import { AppText } from '../AppText';
-import { Button } from '../Button';
+import { type ConfirmQuestion, ConfirmSheet } from '../ConfirmSheet';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
-import { ActionSheet } from './ActionSheet';
-import { RemoveWarning } from './RemoveWarning';
+import { useRemovalQuestion } from './useRemovalQuestion';
 
 type Question = 'signOut' | 'remove' | 'delete';
 
@@ -32,12 +31,44 @@ export function AccountActions(): ReactNode {
   });
   const isBusy = action.isPending;
   const confirm = (): void => action.mutate(question);
+  const errorMessage = useAccountErrorMessage(action.error);
+  const removalQuestion = useRemovalQuestion(isBusy, confirm);
 
   function askQuestion(nextQuestion: Question): void {
     action.reset();
     setQuestion(nextQuestion);
     setIsVisible(true);
   }
+
+  const questions: Record<Question, ConfirmQuestion> = {
+    signOut: {
+      title: t('account.signOut.question'),
+      message: t('account.signOut.message'),
+      actions: [
+        { label: t('account.signOut.keep'), isBusy, onPress: confirm },
+        {
+          label: t('account.signOut.remove'),
+          variant: 'destructive',
+          isDisabled: isBusy,
+          onPress: () => askQuestion('remove'),
+        },
+      ],
+    },
+    remove: removalQuestion,
+    delete: {
+      title: t('account.delete.question'),
+      message: t('account.delete.message'),
+      actions: [
+        {
+          label: t('account.delete.confirm'),
+          variant: 'destructive',
+          icon: 'trash-2',
+          isBusy,
+          onPress: confirm,
+        },
+      ],
+    },
+  };
 
   return (
     <>
@@ -57,41 +88,12 @@ export function AccountActions(): ReactNode {
           onPress={() => askQuestion('delete')}
         />
       </RowGroup>
-      <ActionSheet
+      <ConfirmSheet
+        {...questions[question]}
         isVisible={isVisible}
-        title={t(`account.${question}.question`)}
-        isBusy={isBusy}
-        error={action.error}
+        errorMessage={errorMessage}
         onClose={() => setIsVisible(false)}
-      >
-        {question === 'remove' ? (
-          <RemoveWarning isBusy={isBusy} onConfirm={confirm} />
-        ) : (
-          <AppText variant="bodySmall" color="textMuted">
-            {t(`account.${question}.message`)}
-          </AppText>
-        )}
-        {question === 'signOut' && (
-          <>
-            <Button label={t('account.signOut.keep')} isBusy={isBusy} onPress={confirm} />
-            <Button
-              variant="destructive"
-              label={t('account.signOut.remove')}
-              isDisabled={isBusy}
-              onPress={() => askQuestion('remove')}
-            />
-          </>
-        )}
-        {question === 'delete' && (
-          <Button
-            variant="destructive"
-            icon="trash-2"
-            label={t('account.delete.confirm')}
-            isBusy={isBusy}
-            onPress={confirm}
-          />
-        )}
-      </ActionSheet>
+      />
     </>
   );
 }

@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAccountErrorMessage } from '@/hooks/useAccountErrorMessage';
 import type { SignIn } from '@/hooks/useSignIn';
 
 import { Button } from '../Button';
-import { ActionSheet } from './ActionSheet';
-import { RemoveWarning } from './RemoveWarning';
-import { RequestNotice } from './RequestNotice';
+import { ConfirmSheet } from '../ConfirmSheet';
 import { Introduction } from './Introduction';
+import { RequestNotice } from './RequestNotice';
+import { useRemovalQuestion } from './useRemovalQuestion';
 
 interface OtherOwnerStepProps {
   signIn: SignIn;
@@ -20,6 +21,8 @@ export function OtherOwnerStep({ signIn, owner, email }: OtherOwnerStepProps): R
   const { t } = useTranslation();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const isBusy = signIn.pendingChoice !== null;
+  const errorMessage = useAccountErrorMessage(signIn.error);
+  const removalQuestion = useRemovalQuestion(isBusy, () => signIn.chooseLocalRecords('remove'));
   return (
     <>
       <Introduction
@@ -48,15 +51,12 @@ export function OtherOwnerStep({ signIn, owner, email }: OtherOwnerStepProps): R
         isDisabled={isBusy}
         onPress={signIn.restart}
       />
-      <ActionSheet
+      <ConfirmSheet
+        {...removalQuestion}
         isVisible={isConfirmingRemoval}
-        title={t('account.remove.question')}
-        isBusy={isBusy}
-        error={signIn.error}
+        errorMessage={errorMessage}
         onClose={() => setIsConfirmingRemoval(false)}
-      >
-        <RemoveWarning isBusy={isBusy} onConfirm={() => signIn.chooseLocalRecords('remove')} />
-      </ActionSheet>
+      />
     </>
   );
 }
