@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { RECORD_TYPES } from '@/database/recordTables';
-import { parseBackup } from '@/domain/backupFile';
 import { createBackupFile } from '@/services/backup/createBackup';
+import { readBackup } from '@/services/backup/restoreBackup';
 
 /** Has one record of each type. Readers keep such files for years, so it is never regenerated. */
 export const FROZEN_BACKUP = readFileSync(path.join(__dirname, 'fixtures/backup-version-1.json'), 'utf8');
@@ -19,7 +19,7 @@ export function createPickedFile(text) {
 
 /** Returns the device's backup as it is after being written to a file and read again. */
 export async function takeBackup(device) {
-  return parseBackup(encodeText((await createBackupFile(device.services)).content));
+  return readBackup(createPickedFile((await createBackupFile(device.services)).content));
 }
 
 export async function listAllStored(device) {

@@ -8,6 +8,10 @@ export const MAX_BACKUP_BYTES = 100_000_000;
 const BACKUP_FORMAT = 'daily-bible-journal-backup';
 const BACKUP_VERSION = 1;
 const MAX_ASCII_BYTE = 0x7f;
+const DECODE_CHUNK_BYTES = 100_000;
+const VALIDATION_BATCH_SIZE = 250;
+
+type YieldControl = () => Promise<void>;
 
 export interface Backup {
   createdAt: number;
@@ -37,13 +41,21 @@ export function serializeBackup(backup: Backup): string {
   return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...backup });
 }
 
-function decodeText(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    // JSON ends in ASCII, so any other last byte means that the file was cut inside a character.
-    throw new BackupError({ cause: bytes.at(-1)! > MAX_ASCII_BYTE ? 'malformed' : 'wrongEncoding' });
+/** Decodes in chunks, because on a phone TextDecoder is implemented in JavaScript. */
+async function decodeText(bytes: Uint8Array, yieldControl: YieldControl): Promise<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const chunks: string[] = [];
+  for (let start = 0; start < bytes.length; start += DECODE_CHUNK_BYTES) {
+    const end = start + DECODE_CHUNK_BYTES;
+    try {
+      chunks.push(decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length }));
+    } catch {
+      // JSON ends in ASCII, so any other last byte means that the file was cut inside a character.
+      throw new BackupError({ cause: bytes.at(-1)! > MAX_ASCII_BYTE ? 'malformed' : 'wrongEncoding' });
+    }
+    await yieldControl();
   }
+  return chunks.join('');
 }
 
 function parseJson(text: string): unknown {
@@ -64,26 +76,32 @@ function findInconsistentField(record: ContentRecord): string | undefined {
   return undefined;
 }
 
-function parseRecords(values: readonly unknown[]): ContentRecord[] {
-  const ids = new Set<string>();
-  return values.map((value, index) => {
-    const createError = (field: string): BackupError =>
-      new BackupError({ cause: 'invalidRecord', recordNumber: index + 1, field });
+async function parseRecords(
+  values: readonly unknown[],
+  yieldControl: YieldControl,
+): Promise<ContentRecord[]> {
+  const recordsById = new Map<string, ContentRecord>();
+  for (const value of values) {
+    const recordNumber = recordsById.size + 1;
     const result = v.safeParse(ContentRecordSchema, value, { abortEarly: true });
-    if (!result.success) throw createError(v.getDotPath(result.issues[0]) ?? 'type');
+    if (!result.success) {
+      const field = v.getDotPath(result.issues[0]) ?? 'type';
+      throw new BackupError({ cause: 'invalidRecord', recordNumber, field });
+    }
     const record = result.output;
-    const field = ids.has(record.id) ? 'id' : findInconsistentField(record);
-    if (field) throw createError(field);
-    ids.add(record.id);
-    return record;
-  });
+    const field = recordsById.has(record.id) ? 'id' : findInconsistentField(record);
+    if (field) throw new BackupError({ cause: 'invalidRecord', recordNumber, field });
+    recordsById.set(record.id, record);
+    if (recordNumber % VALIDATION_BATCH_SIZE === 0) await yieldControl();
+  }
+  return [...recordsById.values()];
 }
 
-/** Validates the whole file. Throws a BackupError with the first problem. */
-export function parseBackup(bytes: Uint8Array): Backup {
-  const json = parseJson(decodeText(bytes));
+/** Validates the whole file, awaiting `yieldControl` between steps. Rejects with the first BackupError. */
+export async function parseBackup(bytes: Uint8Array, yieldControl: YieldControl): Promise<Backup> {
+  const json = parseJson(await decodeText(bytes, yieldControl));
   if (!v.is(FormatSchema, json)) throw new BackupError({ cause: 'otherApp' });
   if (v.is(NewerVersionSchema, json)) throw new BackupError({ cause: 'newerVersion' });
   if (!v.is(EnvelopeSchema, json)) throw new BackupError({ cause: 'malformed' });
-  return { createdAt: json.createdAt, records: parseRecords(json.records) };
+  return { createdAt: json.createdAt, records: await parseRecords(json.records, yieldControl) };
 }

@@ -11,6 +11,11 @@ const MAX_GOAL_HISTORY_LENGTH = 5000;
 const MAX_CHAPTER_OR_VERSE = 999;
 /** Stricter than the server, because a screen cannot format a later time. */
 const MAX_TIMESTAMP = Date.UTC(9999, 11, 31);
+/**
+ * The years 2001 to 2286 in epoch seconds. Smaller values stay valid, because a phone whose clock was reset
+ * writes them, and its backup must still restore.
+ */
+const EPOCH_SECONDS_RANGE = { minimum: 1e9, maximum: 1e10 };
 /** With the `u` flag a surrogate pair is one code point, so only a lone surrogate matches. */
 const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/u;
 
@@ -37,7 +42,10 @@ function isCalendarDate(value: string): boolean {
   return new Date(value).getUTCDate() === Number(value.slice(-2)) && !value.startsWith('0000');
 }
 
-export const TimestampSchema = defineInteger(0, MAX_TIMESTAMP);
+export const TimestampSchema = v.pipe(
+  defineInteger(0, MAX_TIMESTAMP),
+  v.check((timestamp) => timestamp < EPOCH_SECONDS_RANGE.minimum || timestamp > EPOCH_SECONDS_RANGE.maximum),
+);
 const RecordIdSchema = definePattern(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
 const LocalDateSchema = v.pipe(v.string(), v.isoDate(), v.check(isCalendarDate));
 const ChapterSchema = defineInteger(1, MAX_CHAPTER_OR_VERSE);

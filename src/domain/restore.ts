@@ -1,6 +1,14 @@
 import { toLocalDate } from './localDate';
 import { mergeGoalHistory } from './mergeRecords';
-import { type ContentRecord, getNextUpdatedAt, type SyncRecord } from './records';
+import {
+  type ContentRecord,
+  getNextUpdatedAt,
+  type RecordOf,
+  type Settings,
+  type SyncRecord,
+  type TextVersion,
+} from './records';
+import { describeTextVersion } from './text';
 
 /**
  * `addDeleted` stores a deleted record that no list shows as live. `undelete` concerns a record deleted
@@ -46,5 +54,45 @@ export function planRestoreChange(
   return {
     action: 'undelete',
     record: { ...content, updatedAt: getNextUpdatedAt(now, local), deletedAt: null },
+  };
+}
+
+/**
+ * Returns the deleted TextVersion that keeps the backup's answer when the device has a newer answer for that
+ * date which is not an edit of it, as when the reader answers on a new phone before restoring.
+ */
+export function findSupersededAnswer(
+  backup: ContentRecord,
+  local: SyncRecord | undefined,
+  now: number,
+): TextVersion | null {
+  if (backup.type !== 'reflection' || local?.type !== 'reflection') return null;
+  if (backup.deletedAt !== null || backup.updatedAt > local.updatedAt) return null;
+  if (backup.createdAt === local.createdAt || backup.answer === local.answer) return null;
+  const { id, content } = describeTextVersion(backup);
+  return { ...content, type: 'textVersion', id, updatedAt: now, deletedAt: now };
+}
+
+const OFFERED_FIELDS = ['uiLanguage', 'editionId', 'dailyGoal', 'reminderTime'] as const;
+
+export type SettingsChanges = Partial<Pick<Settings, (typeof OFFERED_FIELDS)[number]>>;
+
+export interface SettingsOffer {
+  /** The backup's values that differ from the device's. */
+  changes: SettingsChanges;
+  /** True when the device's settings began on another date, so they are not a later version of the backup's. */
+  isNewDevice: boolean;
+}
+
+/** Returns the settings that lose to the device's newer ones, such as onboarding's, and that the reader may choose. */
+export function findSettingsOffer(
+  backup: RecordOf<'settings'>,
+  local: RecordOf<'settings'>,
+): SettingsOffer | null {
+  const changedFields = OFFERED_FIELDS.filter((field) => backup[field] !== local[field]);
+  if (backup.updatedAt > local.updatedAt || changedFields.length === 0) return null;
+  return {
+    changes: Object.fromEntries(changedFields.map((field) => [field, backup[field]])),
+    isNewDevice: backup.goalHistory[0]?.localDate !== local.goalHistory[0]?.localDate,
   };
 }

@@ -3,20 +3,25 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Backup, BackupError, type BackupProblem } from '@/domain/backupFile';
+import type { SettingsOffer } from '@/domain/restore';
 import {
+  getSettingsOffer,
   readBackup,
   restoreBackup,
+  type RestoreChoices,
   type RestoreSummary,
   summarizeRestore,
 } from '@/services/backup/restoreBackup';
 
 import { useSystemDialog } from './useAppLock';
+import { useReminder } from './useReminder';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
 
 export interface BackupPreview {
   backup: Backup;
   summary: RestoreSummary;
+  settingsOffer: SettingsOffer | null;
 }
 
 export type PickProblem = BackupProblem | { cause: 'unreadable' };
@@ -43,7 +48,11 @@ export function useBackupPicker(): BackupPicker {
       const file = await runSystemDialog(() => services.platform.sharing.pickFile());
       if (!file) return null;
       const backup = await readBackup(file);
-      return { backup, summary: await summarizeRestore(services, backup) };
+      return {
+        backup,
+        summary: await summarizeRestore(services, backup),
+        settingsOffer: await getSettingsOffer(services, backup),
+      };
     },
     // The result holds the whole backup.
     gcTime: 0,
@@ -60,7 +69,7 @@ export function useBackupPicker(): BackupPicker {
 interface Restore {
   /** From 0 to 1 while the restore runs, and otherwise null. */
   progress: number | null;
-  startRestore: (shouldUndelete: boolean) => void;
+  startRestore: (choices: RestoreChoices) => void;
 }
 
 /** The restore goes on, and reports its outcome, when the reader leaves the screen. */
@@ -68,17 +77,22 @@ export function useRestore(backup: Backup, onRestored: () => void): Restore {
   const services = useServices();
   const showToast = useToast();
   const { t } = useTranslation();
+  const { enableReminder } = useReminder();
   const [progress, setProgress] = useState(0);
   const { isPending, mutate } = useMutation({
-    mutationFn: (shouldUndelete: boolean) =>
-      restoreBackup(services, backup, { shouldUndelete, onProgress: setProgress }),
+    mutationFn: (choices: RestoreChoices) =>
+      restoreBackup(services, backup, { ...choices, onProgress: setProgress }),
     onMutate: () => setProgress(0),
-    onSuccess: () => showToast({ message: t('device.restore.done'), icon: 'check-circle' }),
+    onSuccess(_, { settingsChanges }) {
+      showToast({ message: t('device.restore.done'), icon: 'check-circle' });
+      // A new phone has not yet been asked to allow notifications.
+      if (settingsChanges?.reminderTime) enableReminder();
+    },
     onError: () => showToast({ message: t('device.restore.failed'), tone: 'error' }),
     gcTime: 0,
   });
   return {
     progress: isPending ? progress : null,
-    startRestore: (shouldUndelete) => mutate(shouldUndelete, { onSuccess: onRestored }),
+    startRestore: (choices) => mutate(choices, { onSuccess: onRestored }),
   };
 }

@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getSettings } from '@/services/settings';
+import { getSettings, updateSettings } from '@/services/settings';
 import { createBackupFile } from '@/services/backup/createBackup';
 
 import { createPickedFile, FROZEN_BACKUP, listAllStored, SPECIAL_TEXT } from '../backups';
 import { addNote, addReflection, deleteRecord } from '../factories';
+import { createEditionServer } from '../fakeEditionServer';
 import { launchApp, press } from '../launchApp';
 import { createDevice } from '../testDevice';
 
@@ -116,6 +117,77 @@ it('keeps running on the installed edition when the backup has another language'
   expect(await getSettings(device.services)).toMatchObject({ uiLanguage: 'ar', editionId: 'ar-svd' });
   expect((await device.getActiveEdition()).edition.id).toBe('en-kjv');
   expect(device.reloadCount).toBe(0);
+});
+
+describe('on a new phone', () => {
+  const OLD_SETTINGS = { uiLanguage: 'fr', editionId: 'fr-lsg1910', dailyGoal: 3, reminderTime: '07:15' };
+
+  async function chooseOldPhoneFile(settings, deviceOptions = {}) {
+    const device = await createDevice(deviceOptions);
+    await chooseFile(device, await createOwnFile(await createDevice({ time: '2026-05-01T09:00', settings })));
+    return device;
+  }
+
+  it('lists the settings that will come back', async () => {
+    await chooseOldPhoneFile(OLD_SETTINGS);
+
+    expect(await screen.findByLabelText('Language, Français')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Daily goal, 3 chapters a day')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Daily reminder, 7:15/)).toBeOnTheScreen();
+  });
+
+  it('brings back the language, edition, goal and reminder time', async () => {
+    const device = await chooseOldPhoneFile(OLD_SETTINGS);
+
+    await press('Restore');
+
+    await waitFor(async () => expect(await getSettings(device.services)).toMatchObject(OLD_SETTINGS));
+  });
+
+  it('asks for permission and schedules the reminder', async () => {
+    const device = await chooseOldPhoneFile({ reminderTime: '07:15' });
+
+    await confirmRestore();
+
+    await waitFor(() => expect(device.reminders.scheduled?.time).toBe('07:15'));
+  });
+
+  it('downloads the edition', async () => {
+    const server = await createEditionServer(['en-kjv', 'fr-lsg1910']);
+    const device = await chooseOldPhoneFile({ editionId: 'fr-lsg1910' }, { server });
+
+    await confirmRestore();
+
+    await waitFor(async () => expect((await device.getActiveEdition()).edition.id).toBe('fr-lsg1910'));
+  });
+
+  it('leaves a change of direction to the next launch', async () => {
+    const device = await chooseOldPhoneFile({ uiLanguage: 'ar' });
+
+    await confirmRestore();
+
+    await waitFor(() => expect(device.nextDirection).toBe('rtl'));
+    expect(device.reloadCount).toBe(0);
+  });
+
+  it('keeps the phone’s settings when the reader switches the offer off', async () => {
+    const device = await chooseOldPhoneFile(OLD_SETTINGS);
+    await press('Use the backup’s settings', 'switch');
+
+    await confirmRestore();
+
+    expect(await getSettings(device.services)).toMatchObject({ uiLanguage: 'en', dailyGoal: 1 });
+  });
+});
+
+it('offers settings that were changed since the backup, switched off', async () => {
+  const device = await createDevice();
+  const file = await createOwnFile(device);
+  await updateSettings(device.services, { dailyGoal: 4 });
+
+  await chooseFile(device, file);
+
+  expect(await screen.findByRole('switch', { name: 'Use the backup’s settings' })).not.toBeChecked();
 });
 
 it.each([

@@ -6,8 +6,8 @@ import { SPACING } from '@/constants/design';
 import type { RecordType } from '@/domain/records';
 import { useFormatters } from '@/hooks/useFormatters';
 
-import { AppText } from '../AppText';
-import { Icon, type IconName } from '../Icon';
+import type { IconName } from '../Icon';
+import { DetailLine } from './DetailLine';
 
 const RECORD_ICONS: Record<RecordType, IconName> = {
   reflection: 'feather',
@@ -38,30 +38,10 @@ export function RecordCountList({ counts }: { counts: RecordCounts }): ReactNode
         const count = counts[type];
         if (count === undefined) return null;
         const name = t(`device.backup.kinds.${type}`);
-        return (
-          <View
-            key={type}
-            accessible
-            role="group"
-            aria-label={`${name}, ${formatNumber(count)}`}
-            style={styles.line}
-          >
-            <Icon name={RECORD_ICONS[type]} size="sm" color="primary" />
-            <AppText variant="bodySmall" style={styles.name}>
-              {name}
-            </AppText>
-            <AppText variant="label" weight="semibold">
-              {formatNumber(count)}
-            </AppText>
-          </View>
-        );
+        return <DetailLine key={type} icon={RECORD_ICONS[type]} name={name} value={formatNumber(count)} />;
       })}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  list: { gap: SPACING.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  name: { flex: 1 },
-});
+const styles = StyleSheet.create({ list: { gap: SPACING.md } });

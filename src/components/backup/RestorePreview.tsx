@@ -16,6 +16,7 @@ import { RowGroup } from '../RowGroup';
 import { ScrollScreen } from '../Screen';
 import { BackupCard } from './BackupCard';
 import { RecordCountList, sumCounts } from './RecordCountList';
+import { SettingsChangeList } from './SettingsChangeList';
 
 const LISTED_ACTIONS = ['add', 'update', 'remove', 'addDeleted'] as const;
 
@@ -23,20 +24,23 @@ const LISTED_ACTIONS = ['add', 'update', 'remove', 'addDeleted'] as const;
 export function RestorePreview({
   backup,
   summary,
+  settingsOffer,
   onClose,
 }: BackupPreview & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
   const [shouldUndelete, setShouldUndelete] = useState(false);
+  const [shouldRestoreSettings, setShouldRestoreSettings] = useState(settingsOffer?.isNewDevice ?? false);
   const { progress, startRestore } = useRestore(backup, onClose);
 
   const header = <Header title={t('device.backup.restoreTitle')} onClose={onClose} />;
   const title = t('device.restore.title', { date: formatTimestamp(backup.createdAt, 'dayMonthYear') });
   const actions = LISTED_ACTIONS.filter((action) => sumCounts(summary[action]) > 0);
   const deletedCount = sumCounts(summary.undelete);
+  const settingsChanges = shouldRestoreSettings ? settingsOffer?.changes : undefined;
   const changesText = [summary.update, summary.remove].some(({ reflection, note }) => reflection ?? note);
 
-  if (actions.length === 0 && deletedCount === 0) {
+  if (actions.length === 0 && deletedCount === 0 && !settingsOffer) {
     return (
       <ScrollScreen header={header}>
         <EmptyState
@@ -55,8 +59,8 @@ export function RestorePreview({
         icon="download"
         label={t('device.restore.confirm')}
         isBusy={progress !== null}
-        isDisabled={actions.length === 0 && !shouldUndelete}
-        onPress={() => startRestore(shouldUndelete)}
+        isDisabled={actions.length === 0 && !shouldUndelete && !shouldRestoreSettings}
+        onPress={() => startRestore({ shouldUndelete, settingsChanges })}
       />
     </>
   );
@@ -65,8 +69,25 @@ export function RestorePreview({
       <BackupCard
         icon="file-text"
         title={title}
-        message={t(actions.length > 0 ? 'device.restore.message' : 'device.restore.onlyDeleted')}
+        message={t(
+          actions.length > 0 || settingsOffer ? 'device.restore.message' : 'device.restore.onlyDeleted',
+        )}
       />
+      {settingsOffer && (
+        <RowGroup>
+          <Row
+            icon="settings"
+            title={t('device.restore.settings')}
+            role="switch"
+            isChecked={shouldRestoreSettings}
+            isDisabled={progress !== null}
+            onPress={() => setShouldRestoreSettings(!shouldRestoreSettings)}
+          />
+          <View style={styles.counts}>
+            <SettingsChangeList changes={settingsOffer.changes} />
+          </View>
+        </RowGroup>
+      )}
       {actions.map((action) => (
         <RowGroup key={action} title={t(`device.restore.actions.${action}`)}>
           <View tabIndex={0} style={styles.counts}>

@@ -62,10 +62,8 @@ export function DayCell({ localDate, isAnswered }: { localDate: LocalDate; isAns
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  // Seven cells share the row, which is narrower than seven touch targets on the smallest phones.
   cell: {
     flex: 1,
-    minWidth: 0,
     minHeight: SIZE.touchTarget,
     alignItems: 'center',
     paddingVertical: SPACING.xs,

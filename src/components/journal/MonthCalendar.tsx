@@ -8,8 +8,8 @@ import type { LocalDate } from '@/domain/localDate';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { AppText } from '../AppText';
-import { Card } from '../Card';
 import { IconButton } from '../IconButton';
+import { CalendarCard } from './CalendarCard';
 import { DayGrid } from './DayGrid';
 
 /** The same for every month, so that the buttons stay on one line or the next while the month changes. */
@@ -43,7 +43,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
   }
 
   return (
-    <Card style={styles.card}>
+    <CalendarCard style={styles.card}>
       <View style={styles.heading}>
         <AppText
           role="heading"
@@ -72,12 +72,12 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
         monthStart={monthStart}
         answeredDates={answeredDates}
       />
-    </Card>
+    </CalendarCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
+  card: { gap: SPACING.sm, paddingVertical: SPACING.sm },
   heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', alignItems: 'center' },
   title: { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH, marginVertical: SPACING.xs, marginStart: SPACING.md },
   steps: { flexDirection: 'row' },

@@ -6,16 +6,16 @@ import { listWeekEndingOn } from '@/domain/calendar';
 import { useToday } from '@/hooks/useToday';
 import type { JournalEntry } from '@/services/journal/reflections';
 
-import { Card } from '../Card';
+import { CalendarCard } from './CalendarCard';
 import { DayGrid } from './DayGrid';
 
 /** The last seven days. A calendar week would hide the streak on its first day. */
 export function WeekStrip({ entries }: { entries: readonly JournalEntry[] }): ReactNode {
   const week = listWeekEndingOn(useToday());
   return (
-    <Card style={styles.card}>
+    <CalendarCard style={styles.card}>
       <DayGrid weeks={[week]} answeredDates={entries.map(({ reflection }) => reflection.item.localDate)} />
-    </Card>
+    </CalendarCard>
   );
 }
 
@@ -23,7 +23,6 @@ const styles = StyleSheet.create({
   card: {
     marginTop: SPACING.sm,
     marginBottom: SPACING.md,
-    paddingHorizontal: SPACING.xs,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.sm,
   },

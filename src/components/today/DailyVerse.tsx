@@ -60,7 +60,7 @@ export function DailyVerse({ verse: { item, passage, reference } }: { verse: Loc
         <Button
           variant="onArtwork"
           icon={isSaved ? 'check' : 'bookmark'}
-          label={t(isSaved ? 'journal.today.saved' : 'common.save')}
+          label={t(isSaved ? 'journal.today.saved' : 'journal.today.save')}
           accessibilityLabel={t(isSaved ? 'journal.today.removeVerse' : 'journal.today.saveVerse')}
           onPress={() => void setFavorites([ref], !isSaved)}
         />

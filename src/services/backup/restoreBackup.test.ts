@@ -20,6 +20,7 @@ import {
   saveRecord,
 } from '../../../test/factories';
 import { createDevice } from '../../../test/testDevice';
+import { listDeletedItems } from '../journal/recentlyDeleted';
 import { purgeExpiredRecords } from '../purge';
 import { getSettings } from '../settings';
 import { createBackupFile } from './createBackup';
@@ -110,6 +111,52 @@ describe('with a newer note in the backup', () => {
   });
 });
 
+describe('with a date that was answered again on a new phone', () => {
+  async function restoreOverNewAnswer() {
+    const [source, device] = [await createDevice(), await createDevice({ time: '2027-03-10T20:00' })];
+    await addReflection(source, '2027-03-10', { answer: 'Old phone', createdAt: source.time });
+    await addReflection(device, '2027-03-10', { answer: 'New phone', createdAt: device.time });
+    const backup = await takeBackup(source);
+    await restore(device, backup);
+    return { device, backup };
+  }
+
+  it('keeps the newer answer', async () => {
+    const { device } = await restoreOverNewAnswer();
+
+    expect(await device.listRecords('reflection')).toMatchObject([{ answer: 'New phone' }]);
+  });
+
+  it('lists the backup’s answer in Recently deleted', async () => {
+    const { device } = await restoreOverNewAnswer();
+
+    expect(await listDeletedItems(device.services, await device.getActiveEdition())).toMatchObject([
+      { item: { text: 'Old phone' }, daysLeft: 30 },
+    ]);
+  });
+
+  it('changes nothing the second time', async () => {
+    const { device, backup } = await restoreOverNewAnswer();
+    const storedBefore = await listAllStored(device);
+    device.time += 1000;
+
+    await restore(device, backup);
+
+    expect(await listAllStored(device)).toEqual(storedBefore);
+  });
+});
+
+it('keeps no copy of an answer that was edited since the backup', async () => {
+  const device = await createDevice();
+  const reflection = await addReflection(device, '2027-03-10', { answer: 'First' });
+  const backup = await takeBackup(device);
+  await saveRecord(device, 'reflection', reflection.id, { ...reflection, answer: 'Edited' });
+
+  await restore(device, backup);
+
+  expect(await device.services.store.records.listStored('textVersion')).toEqual([]);
+});
+
 describe('with a note deleted and purged since the backup', () => {
   async function createPurgedDevice() {
     const device = await createDevice();
@@ -182,6 +229,19 @@ it('adds the goals of earlier days to the newer settings of a new phone', async 
       { localDate: '2027-03-10', dailyGoal: 5 },
     ],
   });
+});
+
+it('keeps the goals of earlier days when it applies the backup’s goal', async () => {
+  const device = await createDevice({ time: '2027-03-08T09:00', settings: { dailyGoal: 5 } });
+  device.setTime('2027-03-10T09:00');
+
+  await restoreBackup(device.services, await readFrozenBackup(), { settingsChanges: { dailyGoal: 2 } });
+
+  expect((await getSettings(device.services)).goalHistory).toEqual([
+    { localDate: '2026-03-01', dailyGoal: 2 },
+    { localDate: '2027-03-08', dailyGoal: 5 },
+    { localDate: '2027-03-10', dailyGoal: 2 },
+  ]);
 });
 
 it('records the milestones that the restored reflections reach', async () => {

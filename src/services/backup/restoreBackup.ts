@@ -4,13 +4,22 @@ import type { StoredRecord } from '@/database/recordRows';
 import { RECORD_TYPES } from '@/database/recordTables';
 import type { Transaction } from '@/database/Transaction';
 import { type Backup, BackupError, MAX_BACKUP_BYTES, parseBackup } from '@/domain/backupFile';
-import type { ContentRecord, RecordType, SyncRecord } from '@/domain/records';
-import { planRestoreChange, type RestoreAction, type RestoreChange } from '@/domain/restore';
+import { type ContentRecord, getSettingsId, type RecordType, type SyncRecord } from '@/domain/records';
+import {
+  findSettingsOffer,
+  findSupersededAnswer,
+  planRestoreChange,
+  type RestoreAction,
+  type RestoreChange,
+  type SettingsChanges,
+  type SettingsOffer,
+} from '@/domain/restore';
 import { describeTextVersion, getRecordText, type TextRecord } from '@/domain/text';
 import type { PickedFile } from '@/platform/PlatformServices';
 
 import { recordAllMilestones } from '../milestones';
 import type { Services } from '../Services';
+import { updateSettings } from '../settings';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 
 const BATCH_SIZE = 500;
@@ -20,18 +29,25 @@ interface RecordBatch {
   records: ContentRecord[];
 }
 
+type PlannedChange = RestoreChange & { local?: StoredRecord };
+
 /** The number of records of each type that each action applies to. */
 export type RestoreSummary = Record<RestoreAction, Partial<Record<RecordType, number>>>;
 
-interface RestoreOptions {
+export interface RestoreChoices {
   shouldUndelete: boolean;
+  /** Replaces these values of the device's newer settings. */
+  settingsChanges?: SettingsChanges;
+}
+
+interface RestoreOptions extends RestoreChoices {
   /** `fraction` runs from 0 to 1. */
   onProgress?: (fraction: number) => void;
 }
 
 export async function readBackup(file: PickedFile): Promise<Backup> {
   if (file.sizeBytes > MAX_BACKUP_BYTES) throw new BackupError({ cause: 'tooLarge' });
-  return parseBackup(await file.readBytes());
+  return parseBackup(await file.readBytes(), yieldToEventLoop);
 }
 
 /** Text versions come first, so that `keepReplacedText` sees those of the backup. */
@@ -47,25 +63,38 @@ function* iterateBatches(backup: Backup): Generator<RecordBatch> {
 async function planBatch(
   { store, platform }: Services,
   { type, records }: RecordBatch,
-): Promise<(RestoreChange & { local: StoredRecord | undefined })[]> {
+): Promise<PlannedChange[]> {
   const stored = await store.records.listStored(type, Q.where('id', Q.oneOf(records.map(({ id }) => id))));
   const storedById = new Map(stored.map((local) => [local.record.id, local]));
   const now = platform.clock.now();
-  return records.flatMap((record) => {
+  const changes: PlannedChange[] = [];
+  for (const record of records) {
     const local = storedById.get(record.id);
     const change = planRestoreChange(record, local?.record, now);
-    return change ? { ...change, local } : [];
-  });
+    if (change) changes.push({ ...change, local });
+    const version = findSupersededAnswer(record, local?.record, now);
+    if (version && !(await store.records.findStored('textVersion', version.id))) {
+      changes.push({ action: 'addDeleted', record: version });
+    }
+  }
+  return changes;
 }
 
 export async function summarizeRestore(services: Services, backup: Backup): Promise<RestoreSummary> {
   const summary: RestoreSummary = { add: {}, update: {}, remove: {}, addDeleted: {}, undelete: {} };
   for (const batch of iterateBatches(backup)) {
-    for (const { action } of await planBatch(services, batch)) {
-      summary[action][batch.type] = (summary[action][batch.type] ?? 0) + 1;
+    for (const { action, record } of await planBatch(services, batch)) {
+      summary[action][record.type] = (summary[action][record.type] ?? 0) + 1;
     }
+    await yieldToEventLoop();
   }
   return summary;
+}
+
+export async function getSettingsOffer({ store }: Services, backup: Backup): Promise<SettingsOffer | null> {
+  const settings = backup.records.find((record) => record.type === 'settings');
+  const local = await store.records.findLive('settings', getSettingsId());
+  return settings && local ? findSettingsOffer(settings, local) : null;
 }
 
 function isTextRecord(record: SyncRecord): record is TextRecord {
@@ -93,7 +122,7 @@ async function keepReplacedText(
 export async function restoreBackup(
   services: Services,
   backup: Backup,
-  { shouldUndelete, onProgress }: RestoreOptions,
+  { shouldUndelete, settingsChanges, onProgress }: RestoreOptions,
 ): Promise<void> {
   let restoredCount = 0;
   for (const batch of iterateBatches(backup)) {
@@ -115,4 +144,6 @@ export async function restoreBackup(
     await yieldToEventLoop();
   }
   await recordAllMilestones(services);
+  // Last, so that the language and the edition stay the same while the restore runs.
+  if (settingsChanges) await updateSettings(services, settingsChanges);
 }

@@ -60,6 +60,17 @@ export const SCENES: Scene[] = [
     prepare: async (page, t) => chooseFile(page, t, editBackup(await downloadBackup(page, t))),
   },
   {
+    name: 'restore-new-phone',
+    path: BACKUP_PATH,
+    demo: 'empty',
+    prepare: (page, t) =>
+      chooseFile(
+        page,
+        t,
+        Buffer.from(String(FROZEN_BACKUP).replace('"en"', '"fr"').replaceAll('en-kjv', 'fr-lsg1910')),
+      ),
+  },
+  {
     name: 'restore-up-to-date',
     path: BACKUP_PATH,
     prepare: async (page, t) => chooseFile(page, t, await downloadBackup(page, t)),
@@ -76,7 +87,7 @@ export const SCENES: Scene[] = [
       await chooseFile(page, t, Buffer.from(JSON.stringify({ ...backup, records })));
       await page.getByRole('button', { name: t('device.restore.confirm'), exact: true }).click();
       await chooseFile(page, t, FROZEN_BACKUP);
-      await page.getByRole('switch').click();
+      await getSwitch(page, t('device.restore.undelete', { count: 2 })).click();
     },
   },
   { name: 'reminder-on', path: '/settings', demo: 'empty', prepare: enableReminder },

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, type ViewProps } from 'react-native';
+
+import { SIZE, SPACING } from '@/constants/design';
+
+import { Card } from '../Card';
+
+/** The card of a DayGrid. On a small phone it covers the screen's margins, to fit seven touch targets. */
+export function CalendarCard({ style, ...props }: ViewProps): ReactNode {
+  const isCompact = useWindowDimensions().width < SIZE.compactBreakpoint;
+  return <Card {...props} style={[styles.card, isCompact && styles.compact, style]} />;
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: SPACING.xs },
+  compact: { marginHorizontal: -SPACING.lg, borderRadius: 0, borderStartWidth: 0, borderEndWidth: 0 },
+});
