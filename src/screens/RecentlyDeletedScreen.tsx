@@ -17,7 +17,7 @@ import { useToday } from '@/hooks/useToday';
 import { useDeleteWithUndo, useWrite } from '@/hooks/useWrite';
 import type { StackScreenProps } from '@/navigation/routes';
 import { listDeletedItems, type RestorableRecord, restoreItem } from '@/services/journal/recentlyDeleted';
-import { recordStreakMilestones } from '@/services/milestones';
+import { recordAllMilestones } from '@/services/milestones';
 
 export function RecentlyDeletedScreen({ navigation }: StackScreenProps<'RecentlyDeleted'>): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export function RecentlyDeletedScreen({ navigation }: StackScreenProps<'Recently
     return runWrite(async (services) => {
       showToast({ message: t(`journal.deleted.restored.${await restoreItem(services, item)}`) });
       // A restored date can complete a streak. The next reflection records a milestone that fails here.
-      await recordStreakMilestones(services).catch(console.warn);
+      await recordAllMilestones(services).catch(console.warn);
     });
   }
 
