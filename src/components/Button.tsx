@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'text' | 'destructive' | 'onHeader' | 'onArtwork';
+type ButtonVariant = 'primary' | 'secondary' | 'text' | 'destructive' | 'onHeader' | 'onArtwork';
 
 const VARIANTS: Record<ButtonVariant, { background?: ColorRole; foreground: ColorRole; isCompact: boolean }> =
   {

@@ -9,7 +9,7 @@ import { createStyleHook } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-export interface HeaderProps {
+interface HeaderProps {
   title?: string;
   onBack?: () => void;
   onClose?: () => void;

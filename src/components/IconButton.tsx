@@ -6,7 +6,7 @@ import type { ColorRole } from '@/constants/colors';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
+interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
   /** Use `onHeader` in a Header and `onArtwork` over SunriseArtwork. */
   color?: ColorRole;

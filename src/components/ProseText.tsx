@@ -13,7 +13,7 @@ import {
   type TextAlignment,
 } from './textStyles';
 
-export interface ProseTextProps extends TextProps, Partial<ProseOptions> {
+interface ProseTextProps extends TextProps, Partial<ProseOptions> {
   color?: ColorRole;
   align?: TextAlignment;
 }

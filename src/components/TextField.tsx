@@ -2,7 +2,8 @@ import { useState, type Ref, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { BORDER_WIDTH, RADIUS, SIZE, SPACING } from '@/constants/design';
-import { useLayoutDirection, type Direction } from '@/hooks/useLayoutDirection';
+import type { Direction } from '@/domain/language';
+import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { createStyleHook, useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';

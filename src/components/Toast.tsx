@@ -5,6 +5,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BORDER_WIDTH, DURATION, RADIUS, SIZE, SPACING } from '@/constants/design';
+import { useSideInsetStyle } from '@/hooks/useSideInsetStyle';
 import { createStyleHook } from '@/hooks/useTheme';
 import type { ToastOptions } from '@/hooks/useToast';
 
@@ -28,11 +29,12 @@ export function Toast({
 }: ToastOptions & { onDismiss: () => void }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const sideInsetStyle = useSideInsetStyle();
   const { icon: defaultIcon, text, accent } = TOAST_TONES[tone];
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      style={[styles.container, { bottom: insets.bottom + SIZE.tabBar + SPACING.md }]}
+      style={[styles.container, sideInsetStyle, { bottom: insets.bottom + SIZE.tabBar + SPACING.md }]}
     >
       <Animated.View entering={FadeInDown.duration(DURATION.medium)} style={[styles.toast, styles[tone]]}>
         <Icon name={icon ?? defaultIcon} color={accent} />

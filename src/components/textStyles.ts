@@ -12,7 +12,7 @@ import {
   type ProseVariant,
   type TextVariant,
 } from '@/constants/fonts';
-import type { Direction } from '@/hooks/useLayoutDirection';
+import type { Direction } from '@/domain/language';
 
 export type TextAlignment = 'start' | 'center' | 'end';
 

@@ -1,7 +1,7 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 
-export type Direction = 'ltr' | 'rtl';
+import type { Direction } from '@/domain/language';
 
 const LayoutDirectionContext = createContext<Direction>('ltr');
 
