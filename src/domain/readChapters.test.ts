@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createRead, loadOutline } from '../../test/outlines';
-import { createChapterOutline, findChapterOutline, Outline } from './outline';
+import { findChapterOutline, Outline } from './outline';
 import {
   calculatePercent,
   countDistinctChapters,
@@ -12,7 +12,29 @@ import {
 
 const outlines = {};
 
+/** Each chapter is a book id, a printed number, and its spans as `[chapter, firstVerse, lastVerse]`. */
+function createSpanOutline(chapters) {
+  return new Outline(
+    chapters.map(([bookId, chapter, ...spans]) => ({
+      bookId,
+      chapter,
+      characterCount: 1,
+      spans: spans.map(([chapter, firstVerse, lastVerse]) => ({ bookId, chapter, firstVerse, lastVerse })),
+    })),
+  );
+}
+
 beforeAll(async () => {
+  // The spans are those of the real Segond and Douay-Rheims packs.
+  outlines.renumbered = createSpanOutline([
+    ['LEV', 5, [5, 1, 19], [6, 1, 7]],
+    ['LEV', 6, [6, 8, 30]],
+    ['EST', 10, [10, 1, 13]],
+    ['EST', 11, [11, 1, 12]],
+    ['JOB', 40, [40, 6, 24], [41, 1, 9]],
+    ['JOB', 41, [41, 10, 34]],
+    ['PSA', 133, [133, 0, 3]],
+  ]);
   for (const editionId of ['en-kjv', 'en-dra']) outlines[editionId] = await loadOutline(editionId);
 });
 
@@ -58,24 +80,37 @@ describe('findReadChapters', () => {
     expect(listFilled('en-kjv', [readPsalm('en-dra', 9)])).toEqual(['PSA 9', 'PSA 10']);
   });
 
-  it('does not fill a psalm from one of its halves', () => {
-    expect(listFilled('en-kjv', [readPsalm('en-dra', 114)])).toEqual([]);
+  it.each([114, 115, 146, 147])('does not fill a psalm from its half in DRA Psalm %i', (chapter) => {
+    expect(listFilled('en-kjv', [readPsalm('en-dra', chapter)])).toEqual([]);
+  });
+
+  it('does not fill a merged psalm from the longer of its two psalms', () => {
+    expect(listFilled('en-dra', [readPsalm('en-kjv', 115)])).toEqual([]);
+  });
+
+  it('fills a psalm whose title only one edition numbers', () => {
+    expect(listFilled('renumbered', [readPsalm('en-kjv', 133)])).toEqual(['PSA 133']);
   });
 
   it('fills a psalm from both of its halves', () => {
     expect(listFilled('en-kjv', [readPsalm('en-dra', 114), readPsalm('en-dra', 115)])).toEqual(['PSA 116']);
   });
 
-  it('fills only the matching chapter when another edition moves the chapter end by one verse', () => {
-    const verses = Array.from({ length: 18 }, (_, index) => ({
-      verse: index + 1,
-      text: 'Text',
-      canonicalRefs: [index === 17 ? 'JON 2:1' : `JON 1:${index + 1}`],
-    }));
-    const jonah = { bookId: 'JON', chapter: 1 };
-    const read = createRead('other', new Outline([createChapterOutline({ ...jonah, verses })]), jonah);
-
-    expect(listFilled('en-kjv', [read])).toEqual(['JON 1']);
+  describe.each([
+    ['LEV', 5],
+    ['LEV', 6],
+    ['JOB', 40],
+    ['JOB', 41],
+    ['EST', 10],
+  ])('in %s %i, whose end differs between editions', (bookId, chapter) => {
+    it.each([
+      ['en-kjv', 'renumbered'],
+      ['renumbered', 'en-kjv'],
+    ])('fills only the same chapter from %s to %s', (sourceId, targetId) => {
+      expect(listFilled(targetId, [readChapter(sourceId, bookId, chapter)])).toEqual([
+        `${bookId} ${chapter}`,
+      ]);
+    });
   });
 
   it('keeps the KJV at 1,189 chapters after all of the DRA, with Tobit, is read', () => {
@@ -112,6 +147,15 @@ describe('findReadChapters', () => {
 });
 
 describe('isReadOfChapter', () => {
+  it('does not match a chapter that holds only the first verses of the read', () => {
+    const read = readChapter('en-kjv', 'JOB', 41);
+    const matches = outlines.renumbered.chapters.filter((chapter) =>
+      isReadOfChapter(read, 'renumbered', chapter),
+    );
+
+    expect(matches).toMatchObject([{ bookId: 'JOB', chapter: 41 }]);
+  });
+
   it('matches by text, not by number, across editions', () => {
     const isMatch = (chapter) =>
       isReadOfChapter(readPsalm('en-dra', 22), 'en-kjv', findPsalm('en-kjv', chapter));

@@ -2,8 +2,8 @@ import type { ChapterOutline, Outline } from './outline';
 import type { CanonicalRange, ChapterRead } from './records';
 import { toChapterKey } from './scripture';
 
-/** Editions move a few verses across chapter ends, so most of a chapter's text stands for all of it. */
-const MIN_COVERED_SHARE = 0.75;
+/** The last verse that all editions have, in chapters that the Greek additions continue. */
+const LAST_COMMON_VERSES: Record<string, number> = { 'EST 10': 3 };
 const VERSE_POSITIONS_PER_CHAPTER = 1000;
 
 type Interval = [firstPosition: number, lastPosition: number];
@@ -38,18 +38,28 @@ function mergeIntervals(intervals: Interval[]): Interval[] {
   return merged;
 }
 
+/** Counts only the verses that every edition has, which excludes psalm titles and the Greek additions. */
 function calculateCoveredShare(chapter: ChapterOutline, disjointIntervals: readonly Interval[]): number {
   let verseCount = 0;
   let coveredCount = 0;
   for (const span of getOwnSpans(chapter)) {
-    const spanFirst = toPosition(span.chapter, span.firstVerse);
-    const spanLast = toPosition(span.chapter, span.lastVerse);
+    const spanFirst = toPosition(span.chapter, Math.max(span.firstVerse, 1));
+    const spanLast = toPosition(span.chapter, LAST_COMMON_VERSES[toChapterKey(span)] ?? span.lastVerse);
     verseCount += spanLast - spanFirst + 1;
     for (const [first, last] of disjointIntervals) {
       coveredCount += Math.max(0, Math.min(last, spanLast) - Math.max(first, spanFirst) + 1);
     }
   }
   return coveredCount / verseCount;
+}
+
+/**
+ * Editions merge and divide psalms, so a psalm needs all its verses. In other books they only move a chapter's
+ * end, so the chapter that shares most of its verses is the same chapter.
+ */
+function isCovered(chapter: ChapterOutline, disjointIntervals: readonly Interval[]): boolean {
+  const share = calculateCoveredShare(chapter, disjointIntervals);
+  return chapter.bookId === 'PSA' ? share === 1 : share > 0.5;
 }
 
 /**
@@ -78,9 +88,9 @@ export function findReadChapters(
     const intervals = mergeIntervals([...(intervalsByBook.get(bookId)?.values() ?? [])]);
     for (const chapter of chapters) {
       const chapterKey = toChapterKey(chapter);
-      const isCovered =
-        intervals.length > 0 && calculateCoveredShare(chapter, intervals) >= MIN_COVERED_SHARE;
-      if (isCovered || ownKeys.has(chapterKey)) readKeys.add(chapterKey);
+      if (ownKeys.has(chapterKey) || (intervals.length > 0 && isCovered(chapter, intervals))) {
+        readKeys.add(chapterKey);
+      }
     }
   }
   return readKeys;
@@ -90,7 +100,10 @@ export function findReadChapters(
 export function isReadOfChapter(read: ChapterRead, editionId: string, chapter: ChapterOutline): boolean {
   if (read.bookId !== chapter.bookId) return false;
   if (read.editionId === editionId) return read.chapter === chapter.chapter;
-  return calculateCoveredShare(chapter, [toInterval(read)]) > 1 - MIN_COVERED_SHARE;
+  const intervals = [toInterval(read)];
+  return chapter.bookId === 'PSA'
+    ? calculateCoveredShare(chapter, intervals) > 0
+    : isCovered(chapter, intervals);
 }
 
 /** Counts the distinct chapters among `reads`, whichever editions they were read in. */
