@@ -1,9 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
+import React from 'react';
+import { Dimensions, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { getProseFont } from '@/components/textStyles';
 import { THEME_COLORS } from '@/constants/colors';
+import { SIZE } from '@/constants/design';
 import { parseVerseKey } from '@/domain/scripture';
 import { saveReadingPosition } from '@/services/readingPositions';
 
@@ -144,6 +147,20 @@ describe('the reading position', () => {
     await waitForEarlierWrites();
 
     await waitForPositions(device, ['EXO 12:7']);
+  });
+
+  it('can be at the top in the first frame, before the deferred rows render', async () => {
+    const useDeferredValue = jest
+      .spyOn(React, 'useDeferredValue')
+      .mockImplementation((_, initial) => initial);
+    await launchApp(await createDevice(), 'read/PSA/23/6');
+    const { minHeight } = StyleSheet.flatten((await screen.findByTestId('chapter-footer')).props.style);
+    const endCard = screen.queryByText('End of Psalm 23');
+    screen.unmount();
+    useDeferredValue.mockRestore();
+
+    expect(endCard).toBeNull();
+    expect(minHeight + SIZE.header + SIZE.touchTarget).toBe(Dimensions.get('window').height);
   });
 
   it('keeps the verse at the top when the text grows', async () => {

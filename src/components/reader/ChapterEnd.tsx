@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { scaleSize, SIZE, SPACING } from '@/constants/design';
+import { scaleSize, SPACING } from '@/constants/design';
 import type { ChapterOutline } from '@/domain/outline';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useActiveEdition } from '@/hooks/usePreferences';
@@ -14,8 +14,6 @@ import { Pill } from '../Pill';
 import { SunriseIllustration } from '../SunriseIllustration';
 
 const ILLUSTRATION_SIZE = scaleSize(104);
-/** The least that the header and the last verse take of the window. */
-const RESERVED_HEIGHT = SIZE.header + SIZE.touchTarget;
 
 interface ChapterEndProps {
   chapter: ChapterOutline;
@@ -25,7 +23,6 @@ interface ChapterEndProps {
   onOpenNotes: () => void;
 }
 
-/** Fills the viewport below the last verse, so that any verse can scroll to the top. */
 export function ChapterEnd({
   chapter,
   next,
@@ -36,9 +33,8 @@ export function ChapterEnd({
   const { t } = useTranslation();
   const { formatReference } = useFormatters();
   const { edition } = useActiveEdition();
-  const minHeight = useWindowDimensions().height - RESERVED_HEIGHT;
   return (
-    <View style={[styles.container, { minHeight }]}>
+    <View style={styles.container}>
       <Card style={styles.card}>
         <View style={styles.summary}>
           <SunriseIllustration size={ILLUSTRATION_SIZE} />

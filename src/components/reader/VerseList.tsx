@@ -1,7 +1,8 @@
 import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 
-import { scaleSize } from '@/constants/design';
+import { scaleSize, SIZE } from '@/constants/design';
 import { FONT_FAMILY, TEXT_VARIANTS } from '@/constants/fonts';
 import type { AnnotatedVerse } from '@/domain/annotatedChapter';
 import { useActiveEdition, usePreferences } from '@/hooks/usePreferences';
@@ -14,6 +15,8 @@ import { type VersePresentation, VerseRow } from './VerseRow';
 /** Either of these fills a phone's screen at the default text size. */
 const SCREENFUL_ROW_COUNT = 14;
 const SCREENFUL_CHARACTER_COUNT = 700;
+/** The least that the header and the last verse take of the window. */
+const RESERVED_HEIGHT = SIZE.header + SIZE.touchTarget;
 
 interface VerseListProps {
   verses: readonly AnnotatedVerse[];
@@ -72,6 +75,9 @@ export function VerseList({
   footer,
 }: VerseListProps): ReactNode {
   const presentation = useVersePresentation();
+  // This space lets any verse scroll to the top. It is in the first frame too: a later correction would be
+  // visible, and Android can run it before it mounts the taller content.
+  const footerHeight = useWindowDimensions().height - RESERVED_HEIGHT;
   const isComplete = useDeferredValue(true, false);
   const renderedVerses = isComplete
     ? verses
@@ -95,7 +101,9 @@ export function VerseList({
           onHeightChange={onRowHeightChange}
         />
       ))}
-      {isComplete && footer}
+      <View testID="chapter-footer" style={{ minHeight: footerHeight }}>
+        {isComplete && footer}
+      </View>
     </>
   );
 }
