@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
+import type { LocalDate } from '@/domain/localDate';
 import type { ChapterOutline } from '@/domain/outline';
 import { toChapterKey } from '@/domain/scripture';
 import { getChapterReadState, markChapterRead } from '@/services/chapterReads';
@@ -20,10 +21,13 @@ const READING_SECONDS = 30;
 const TICK_MS = 1000;
 
 export interface ReadMarking {
-  isRead: boolean;
+  /** Undefined when the chapter is unread. */
+  lastReadDate: LocalDate | undefined;
   /** Marks the chapter unless it was already marked, read or unread, in this visit. */
   markReadOnce: () => void;
-  toggleRead: () => void;
+  markRead: () => void;
+  /** Deletes the reads of every day, with undo. */
+  markUnread: () => void;
 }
 
 /** Calls `onElapsed` once the screen has been in view for `READING_SECONDS` in total during one visit. */
@@ -83,12 +87,11 @@ export function useReadMarking(chapter: ChapterOutline, visitKey: string, isCove
     if (markedVisitKey.current !== visitKey) void markRead();
   }
 
-  function toggleRead(): void {
-    if (!data?.isRead) return void markRead();
+  function markUnread(): void {
     markedVisitKey.current = visitKey;
-    void deleteWithUndo(data.reads, t('reader.markedUnread', { reference: formatReference(chapter) }));
+    void deleteWithUndo(data?.reads ?? [], t('reader.markedUnread', { reference: formatReference(chapter) }));
   }
 
   useReadingTimer(visitKey, isCovered, markReadOnce);
-  return { isRead: data?.isRead ?? false, markReadOnce, toggleRead };
+  return { lastReadDate: data?.lastReadDate, markReadOnce, markRead: () => void markRead(), markUnread };
 }

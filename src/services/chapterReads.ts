@@ -1,6 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 import { v4 as createUuid } from 'uuid';
 
+import type { LocalDate } from '@/domain/localDate';
 import { type ChapterOutline, Outline } from '@/domain/outline';
 import { findReadChapters, getCanonicalRange, isReadOfChapter } from '@/domain/readChapters';
 import type { ChapterRead } from '@/domain/records';
@@ -11,7 +12,8 @@ import { getToday, type Services } from './Services';
 const MAX_CHAPTER_OFFSET = 2;
 
 export interface ChapterReadState {
-  isRead: boolean;
+  /** Undefined when the chapter is unread. */
+  lastReadDate: LocalDate | undefined;
   /** The reads that marking the chapter unread deletes. */
   reads: ChapterRead[];
 }
@@ -27,10 +29,10 @@ export async function getChapterReadState(
     Q.where('book_id', chapter.bookId),
     Q.where('first_chapter', Q.between(firstChapter - MAX_CHAPTER_OFFSET, lastChapter)),
   );
-  return {
-    isRead: findReadChapters(editionId, new Outline([chapter]), nearbyReads).size > 0,
-    reads: nearbyReads.filter((read) => isReadOfChapter(read, editionId, chapter)),
-  };
+  const isRead = findReadChapters(editionId, new Outline([chapter]), nearbyReads).size > 0;
+  const reads = nearbyReads.filter((read) => isReadOfChapter(read, editionId, chapter));
+  const dates = reads.map(({ localDate }) => localDate).sort();
+  return { lastReadDate: isRead ? dates.at(-1) : undefined, reads };
 }
 
 /** Adds a read for today, also when the chapter was read before. */

@@ -16,6 +16,7 @@ import {
 import { createDevice } from '../testDevice';
 
 const MARK_UNREAD = 'Read. Mark as unread';
+const READ_BEFORE = /^Read before/;
 
 async function expectReadCount(device, count) {
   await waitForEarlierWrites();
@@ -224,6 +225,41 @@ describe('by the button', () => {
     await press('Mark as read');
 
     expect(await screen.findByText('Milestone: 100 chapters read')).toBeOnTheScreen();
+  });
+});
+
+describe('a chapter read on an earlier day', () => {
+  async function openOptions() {
+    const device = await createDevice();
+    await addChapterRead(device, 'PSA', 117, { localDate: '2027-03-01' });
+    await addChapterRead(device, 'PSA', 117, { localDate: '2026-12-24' });
+    await launchApp(device, 'read/PSA/117');
+    await press(READ_BEFORE);
+    return device;
+  }
+
+  it('shows the date of its last read', async () => {
+    await openOptions();
+
+    expect(await screen.findByText('Last read on Mar 1, 2027')).toBeOnTheScreen();
+  });
+
+  it('can be marked read today, keeping the earlier reads', async () => {
+    const device = await openOptions();
+
+    await press('Mark as read today');
+
+    await screen.findByLabelText(MARK_UNREAD);
+    const dates = (await device.listRecords('chapterRead')).map(({ localDate }) => localDate);
+    expect(dates.sort()).toEqual(['2026-12-24', '2027-03-01', '2027-03-10']);
+  });
+
+  it('can be marked unread', async () => {
+    const device = await openOptions();
+
+    await press('Mark as unread');
+
+    await waitForRecords(device, 'chapterRead', []);
   });
 });
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
-import { BackHandler } from 'react-native';
+import { BackHandler, ScrollView } from 'react-native';
 
 import { addFavorite, addHighlight, addNote } from '../factories';
 import { launchApp, press, user } from '../launchApp';
@@ -55,6 +55,21 @@ describe('selection', () => {
     fireEvent(await findVerse(4), 'accessibilityAction', { nativeEvent: { actionName: 'longpress' } });
 
     expect(await findHeading('Psalm 23:4')).toBeOnTheScreen();
+  });
+
+  it('scrolls a later selection only once its own sheet is measured', async () => {
+    await openPsalm23();
+    await layOutChapter();
+    await selectVerse(1);
+    fireEvent(await findHeading('Psalm 23:1'), 'layout', { nativeEvent: { layout: { height: 250 } } });
+    await press('Close');
+
+    await selectVerse(4);
+    const sheetTitle = await findHeading('Psalm 23:4');
+    expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+
+    fireEvent(sheetTitle, 'layout', { nativeEvent: { layout: { height: 250 } } });
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 70 }));
   });
 
   it('is extended and reduced by taps', async () => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import { CONTENT_COLUMN, MAX_FONT_SCALE, RADIUS, scaleSize, SPACING } from '@/constants/design';
+import { CONTENT_COLUMN, MAX_FONT_SCALE, scaleSize, SPACING } from '@/constants/design';
 import type { ChapterOutline } from '@/domain/outline';
 import type { AdjacentChapters } from '@/domain/readerTarget';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -17,16 +17,18 @@ import { Touchable } from '../Touchable';
 import { useCompactReference } from './useCompactReference';
 
 const PROGRESS_HEIGHT = scaleSize(3);
-/** The share of the bar's width that a link's text can take. */
-const LINK_WIDTH_SHARE = 0.25;
+/** The share of the bar's width that the read button leaves to each link. */
+const LINK_WIDTH_SHARE = 0.32;
+/** What a link's chevron and margins take of its width. */
+const LINK_RESERVED_WIDTH = scaleSize(40);
 
 interface ChapterBarProps extends AdjacentChapters {
-  isRead: boolean;
   /** Removes the bar while the verse sheet is over it, so that its controls take no focus. */
   isCovered: boolean;
   progress: SharedValue<number>;
-  onToggleRead: () => void;
   onOpenChapter: (chapter: ChapterOutline) => void;
+  /** The control between the two links. */
+  children: ReactNode;
 }
 
 interface ChapterLinkProps {
@@ -54,7 +56,7 @@ function ChapterLink({ type, chapter, onPress }: ChapterLinkProps): ReactNode {
         maxFontSizeMultiplier={MAX_FONT_SCALE.fixed}
         style={styles.label}
       >
-        {useCompactReference(chapter, (columnWidth) => columnWidth * LINK_WIDTH_SHARE)}
+        {useCompactReference(chapter, (columnWidth) => columnWidth * LINK_WIDTH_SHARE - LINK_RESERVED_WIDTH)}
       </AppText>
     </Touchable>
   );
@@ -63,17 +65,14 @@ function ChapterLink({ type, chapter, onPress }: ChapterLinkProps): ReactNode {
 export function ChapterBar({
   previous,
   next,
-  isRead,
   isCovered,
   progress,
-  onToggleRead,
   onOpenChapter,
+  children,
 }: ChapterBarProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const transformOrigin = useLayoutDirection() === 'rtl' ? 'right' : 'left';
   const progressStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
-  const readColor = isRead ? 'primary' : 'textMuted';
   return (
     <View style={[styles.bar, isCovered && styles.covered, { paddingBottom: useBottomInset() }]}>
       <View style={styles.track}>
@@ -83,25 +82,7 @@ export function ChapterBar({
         <View style={styles.side}>
           {previous && <ChapterLink type="previous" chapter={previous} onPress={onOpenChapter} />}
         </View>
-        <Touchable
-          label={t(isRead ? 'reader.markUnread' : 'reader.markRead')}
-          onPress={onToggleRead}
-          style={styles.readTarget}
-        >
-          <View style={[styles.control, styles.readChip, isRead && styles.read]}>
-            <Icon name="check-circle" size="sm" color={readColor} />
-            <AppText
-              variant="caption"
-              weight={isRead ? 'semibold' : 'regular'}
-              color={readColor}
-              align="center"
-              maxFontSizeMultiplier={MAX_FONT_SCALE.fixed}
-              style={styles.label}
-            >
-              {t(isRead ? 'reader.read' : 'reader.markRead')}
-            </AppText>
-          </View>
-        </Touchable>
+        {children}
         <View style={styles.side}>
           {next && <ChapterLink type="next" chapter={next} onPress={onOpenChapter} />}
         </View>
@@ -126,7 +107,4 @@ const useStyles = createStyleHook(({ colors }) => ({
   control: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
   reversed: { flexDirection: 'row-reverse' },
   label: { flexShrink: 1 },
-  readTarget: { justifyContent: 'center', maxWidth: '36%' },
-  readChip: { gap: SPACING.xs + SPACING.xxs, padding: SPACING.sm, borderRadius: RADIUS.button },
-  read: { paddingHorizontal: SPACING.md, backgroundColor: colors.primaryTint },
 }));

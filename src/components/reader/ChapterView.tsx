@@ -14,6 +14,8 @@ import { ChapterBar } from './ChapterBar';
 import { ChapterEnd } from './ChapterEnd';
 import { ChapterSwipe } from './ChapterSwipe';
 import { ChapterText } from './ChapterText';
+import { ReadButton } from './ReadButton';
+import { RereadSheet } from './RereadSheet';
 import { VerseSheet } from './VerseSheet';
 
 interface ChapterViewProps {
@@ -31,12 +33,15 @@ interface ChapterViewProps {
 export function ChapterView(props: ChapterViewProps): ReactNode {
   const { chapter, target, adjacent, location, onOpenChapterNotes } = props;
   const { visitKey, openChapter } = location;
-  const marking = useReadMarking(target.chapter, visitKey, props.isCovered);
+  const [isRereadSheetOpen, setIsRereadSheetOpen] = useState(false);
+  const marking = useReadMarking(target.chapter, visitKey, props.isCovered || isRereadSheetOpen);
   const selection = useVerseSelection(visitKey);
   const [sheetHeight, setSheetHeight] = useState(0);
   const progress = useSharedValue(0);
   const selectedVerses = chapter.verses.filter((_, index) => selection.selectedIndexes.includes(index));
   const hasSelection = selectedVerses.length > 0;
+  // A height left from the last selection would scroll the next one before the viewport gains the bar's height.
+  if (!hasSelection && sheetHeight > 0) setSheetHeight(0);
 
   function handleUserScroll({ rowIndex, hasReachedEnd }: UserScroll): void {
     location.recordScroll(chapter, chapter.verses[rowIndex]!);
@@ -60,21 +65,19 @@ export function ChapterView(props: ChapterViewProps): ReactNode {
             <ChapterEnd
               chapter={target.chapter}
               next={adjacent.next}
-              isRead={marking.isRead}
+              isRead={marking.lastReadDate !== undefined}
               onOpenChapter={openChapter}
               onOpenNotes={onOpenChapterNotes}
             />
           }
         />
       </ChapterSwipe>
-      <ChapterBar
-        {...adjacent}
-        isRead={marking.isRead}
-        isCovered={hasSelection}
-        progress={progress}
-        onToggleRead={marking.toggleRead}
-        onOpenChapter={openChapter}
-      />
+      <ChapterBar {...adjacent} isCovered={hasSelection} progress={progress} onOpenChapter={openChapter}>
+        <ReadButton marking={marking} onOpenOptions={() => setIsRereadSheetOpen(true)} />
+      </ChapterBar>
+      {isRereadSheetOpen && (
+        <RereadSheet chapter={target.chapter} marking={marking} onClose={() => setIsRereadSheetOpen(false)} />
+      )}
       {hasSelection && (
         <VerseSheet
           chapter={chapter}

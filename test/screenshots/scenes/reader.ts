@@ -32,6 +32,11 @@ export const SCENES: Scene[] = [
   { name: 'compare-empty', path: '/compare' },
   { name: 'compare-one-edition', path: '/compare?verseKeys=JHN 3:16,JHN 3:17', hasReadStates: true },
   {
+    name: 'reader-reread',
+    path: '/read/GEN/1',
+    prepare: (page, t) => pressButton(page, t('reader.reread.open')),
+  },
+  {
     name: 'reader-picker',
     path: '/read/EXO/12',
     prepare: openPicker,
