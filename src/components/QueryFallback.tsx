@@ -1,8 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ErrorState } from './ErrorState';
-import { ScrollScreen } from './Screen';
+import { Screen, ScrollScreen, useListContentStyle } from './Screen';
 import { SkeletonList } from './Skeleton';
 
 interface QueryFallbackProps extends Pick<ComponentProps<typeof ScrollScreen>, 'header' | 'background'> {
@@ -14,14 +15,23 @@ interface QueryFallbackProps extends Pick<ComponentProps<typeof ScrollScreen>, '
 
 /** Fills the screen with the loading state, or with the error state once a query has failed. */
 export function QueryFallback({ queries, children, ...screenProps }: QueryFallbackProps): ReactNode {
+  const paddingStyle = useListContentStyle();
   const failedQueries = queries.filter(({ isError }) => isError);
-
-  function renderState(): ReactNode {
-    if (failedQueries.length > 0) {
-      return <ErrorState onRetry={() => failedQueries.forEach(({ refetch }) => void refetch())} />;
-    }
-    return queries.some(({ isPending }) => isPending) ? <SkeletonList /> : children;
+  if (failedQueries.length > 0) {
+    return (
+      <ScrollScreen {...screenProps}>
+        <ErrorState onRetry={() => failedQueries.forEach(({ refetch }) => void refetch())} />
+      </ScrollScreen>
+    );
   }
-
-  return <ScrollScreen {...screenProps}>{renderState()}</ScrollScreen>;
+  if (queries.some(({ isPending }) => isPending)) {
+    return (
+      <Screen {...screenProps} contentStyle={[paddingStyle, styles.skeleton]}>
+        <SkeletonList />
+      </Screen>
+    );
+  }
+  return <ScrollScreen {...screenProps}>{children}</ScrollScreen>;
 }
+
+const styles = StyleSheet.create({ skeleton: { overflow: 'hidden' } });
