@@ -24,7 +24,7 @@ export function BibleScreen({ navigation, route }: TabScreenProps<'Bible'>): Rea
       <IconButton
         icon="search"
         color="onHeader"
-        label={t('bible.search')}
+        label={t('search.scripture.label')}
         onPress={() => navigation.navigate('Search')}
       />
     </>

@@ -15,7 +15,7 @@ export function LibraryEmptyState({ segment }: { segment: LibrarySegment }): Rea
       title={t(`search.library.empty.${segment}.title`)}
       message={t(`search.library.empty.${segment}.message`)}
       action={{
-        label: t('search.library.openBible'),
+        label: t('bible.openBible'),
         icon: 'book-open',
         onPress: () => navigation.navigate('Tabs', { screen: 'Bible', params: { segment: 'books' } }),
       }}

@@ -32,7 +32,7 @@ export function ThemeVerseCard({ verse: { ref, passage }, isSaved }: ThemeVerseC
         variant={isSaved ? 'secondary' : 'text'}
         isCompact
         icon={isSaved ? 'check' : 'bookmark'}
-        label={t(isSaved ? 'bible.themes.saved' : 'common.save')}
+        label={t(isSaved ? 'bible.themes.saved' : 'bible.themes.save')}
         accessibilityLabel={t(isSaved ? 'bible.themes.savedReference' : 'bible.themes.saveReference', {
           reference,
         })}
