@@ -128,6 +128,16 @@ it('keeps the text of an open editor while locked', async () => {
   expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
 });
 
+it('does not focus an editor that a link opens below the lock screen', async () => {
+  const device = await createLockedDevice();
+  jest.spyOn(device.deviceAuthentication, 'authenticate').mockResolvedValue(false);
+
+  await launchApp(device, 'reflect/2027-03-10');
+
+  const field = await screen.findByLabelText('Your answer', { includeHiddenElements: true });
+  expect(field).toHaveProp('autoFocus', false);
+});
+
 it('takes an open sheet down while locked', async () => {
   await launchUnlocked('settings/about');
   await press(/^Fonts/);

@@ -21,3 +21,10 @@ for (const path of ['/journal', '/journal/calendar']) {
     expect(lastDay.x + lastDay.width).toBeLessThanOrEqual(VIEWPORT.width);
   });
 }
+
+test('Today shows its whole Answer button without scrolling on a small phone', async ({ page }) => {
+  await page.clock.setFixedTime(new Date(2027, 0, 10, 9));
+  await openDemo(page, { language: 'de', editions: 'en-kjv' });
+
+  await expect(page.getByRole('button', { name: 'Antworten' })).toBeInViewport({ ratio: 1 });
+});

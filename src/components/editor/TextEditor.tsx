@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 
 import { BORDER_WIDTH, scaleSize, SPACING } from '@/constants/design';
 import { findTextProblem } from '@/domain/text';
+import { useIsAppLocked } from '@/hooks/useAppLock';
 import type { DraftEditor } from '@/hooks/useDraftEditor';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { createStyleHook, useTheme } from '@/hooks/useTheme';
@@ -45,6 +46,7 @@ export function TextEditor(props: TextEditorProps): ReactNode {
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
   const direction = detectTextDirection(editor.text, useLayoutDirection());
+  const isAppLocked = useIsAppLocked();
   const fieldRef = useRef<TextInput>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -108,7 +110,8 @@ export function TextEditor(props: TextEditorProps): ReactNode {
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          autoFocus={shouldAutoFocus}
+          // A link can open the editor below the lock screen, where a keyboard would reveal or erase its text.
+          autoFocus={shouldAutoFocus && !isAppLocked}
           multiline
           // The field grows, and the scroll view keeps its caret above the keyboard.
           scrollEnabled={false}

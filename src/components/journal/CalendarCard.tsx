@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
-import { SIZE, SPACING } from '@/constants/design';
+import { SPACING } from '@/constants/design';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 
 import { Card } from '../Card';
 
 /** The card of a DayGrid. On a small phone it covers the screen's margins, to fit seven touch targets. */
 export function CalendarCard({ style, ...props }: ViewProps): ReactNode {
-  const isCompact = useWindowDimensions().width < SIZE.compactBreakpoint;
+  const isCompact = useIsCompactWidth();
   return <Card {...props} style={[styles.card, isCompact && styles.compact, style]} />;
 }
 

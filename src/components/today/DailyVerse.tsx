@@ -2,27 +2,56 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZE, SPACING } from '@/constants/design';
+import { RADIUS, SIZE, SPACING } from '@/constants/design';
 import type { ProseVariant } from '@/constants/fonts';
 import { toVerseRef, type VerseRef } from '@/domain/scripture';
 import { useIsVerseSaved, useSetFavorites } from '@/hooks/useFavorites';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { useOpenAnchor } from '@/hooks/useOpenAnchor';
+import { useTheme } from '@/hooks/useTheme';
 import type { Located } from '@/services/passages';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { IconButton } from '../IconButton';
 import { ProseText } from '../ProseText';
 import { Skeleton } from '../Skeleton';
 
 const MAX_HERO_LENGTH = 120;
 const MAX_MEDIUM_LENGTH = 200;
 
-/** A long verse takes a smaller size, and is never truncated. */
-function getVerseVariant(text: string): ProseVariant {
+/** A long verse, or a small phone, takes a smaller size. The verse is never truncated. */
+function getVerseVariant(text: string, isCompact: boolean): ProseVariant {
   const { length } = text.replace(/\p{M}/gu, '');
-  if (length <= MAX_HERO_LENGTH) return 'hero';
-  return length <= MAX_MEDIUM_LENGTH ? 'heroMedium' : 'heroSmall';
+  if (length <= MAX_HERO_LENGTH) return isCompact ? 'heroMedium' : 'hero';
+  return length <= MAX_MEDIUM_LENGTH && !isCompact ? 'heroMedium' : 'heroSmall';
+}
+
+/** On a small phone it has no text, so that it stays on the line of the other button. */
+function SaveVerseButton({ verseRef }: { verseRef: VerseRef }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isCompact = useIsCompactWidth();
+  const isSaved = useIsVerseSaved([verseRef])(verseRef);
+  const setFavorites = useSetFavorites();
+  const icon = isSaved ? 'check' : 'bookmark';
+  const name = t(isSaved ? 'journal.today.removeVerse' : 'journal.today.saveVerse');
+  const toggleSaved = (): void => void setFavorites([verseRef], !isSaved);
+
+  if (isCompact) {
+    const style = { borderRadius: RADIUS.button, backgroundColor: colors.artworkChip };
+    return <IconButton icon={icon} color="onArtwork" label={name} onPress={toggleSaved} style={style} />;
+  }
+  return (
+    <Button
+      variant="onArtwork"
+      icon={icon}
+      label={t(isSaved ? 'journal.today.saved' : 'journal.today.save')}
+      accessibilityLabel={name}
+      onPress={toggleSaved}
+    />
+  );
 }
 
 export function DailyVerse({ verse: { item, passage, reference } }: { verse: Located<VerseRef> }): ReactNode {
@@ -30,13 +59,12 @@ export function DailyVerse({ verse: { item, passage, reference } }: { verse: Loc
   const openAnchor = useOpenAnchor();
   const referenceLabel = useFormatters().formatReference(reference);
   const ref = toVerseRef(item);
-  const isSaved = useIsVerseSaved([ref])(ref);
-  const setFavorites = useSetFavorites();
+  const isCompact = useIsCompactWidth();
   return (
     <View style={styles.verse}>
       {passage ? (
         <ProseText
-          variant={getVerseVariant(passage.text)}
+          variant={getVerseVariant(passage.text, isCompact)}
           direction={passage.edition.direction}
           color="onArtwork"
         >
@@ -57,13 +85,7 @@ export function DailyVerse({ verse: { item, passage, reference } }: { verse: Loc
           label={t('journal.readInContext')}
           onPress={() => openAnchor(ref)}
         />
-        <Button
-          variant="onArtwork"
-          icon={isSaved ? 'check' : 'bookmark'}
-          label={t(isSaved ? 'journal.today.saved' : 'journal.today.save')}
-          accessibilityLabel={t(isSaved ? 'journal.today.removeVerse' : 'journal.today.saveVerse')}
-          onPress={() => void setFavorites([ref], !isSaved)}
-        />
+        <SaveVerseButton verseRef={ref} />
       </View>
     </View>
   );

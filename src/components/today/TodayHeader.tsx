@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/design';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { createStyleHook } from '@/hooks/useTheme';
 import { useToday } from '@/hooks/useToday';
 
@@ -12,56 +13,82 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 
-/** `streak` is undefined until it has been read. */
-export function TodayHeader({ streak }: { streak: number | undefined }): ReactNode {
+interface StreakProps {
+  /** Undefined until it has been read. */
+  streak: number | undefined;
+}
+
+function StreakChip({ streak }: StreakProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatNumber } = useFormatters();
+  const isCompact = useIsCompactWidth();
+  const count = streak ?? 0;
+  const label = t('app.streak', { count });
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={label}
+      aria-hidden={streak === undefined}
+      style={[styles.streak, streak === undefined && styles.pending]}
+    >
+      <Icon name="zap" size="sm" color="artworkSun" />
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color="onArtwork"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.header}
+        style={styles.text}
+      >
+        {isCompact ? formatNumber(count) : label}
+      </AppText>
+    </View>
+  );
+}
+
+/** The date has a line of its own, because a long one leaves no room for the streak beside it. */
+export function TodayHeader({ streak }: StreakProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const date = useFormatters().formatDate(useToday(), 'weekdayDayMonth');
   return (
-    <View style={styles.header}>
-      <View style={styles.summary}>
-        <View style={styles.title}>
+    <View>
+      <View style={styles.bar}>
+        <View style={styles.summary}>
           <AppText
             role="heading"
             variant="title"
             color="onArtwork"
             maxFontSizeMultiplier={MAX_FONT_SCALE.header}
+            style={styles.text}
           >
             {t('app.tabs.today')}
           </AppText>
-          <AppText variant="caption" color="onArtworkMuted" maxFontSizeMultiplier={MAX_FONT_SCALE.header}>
-            {date}
-          </AppText>
+          <StreakChip streak={streak} />
         </View>
-        <View
-          aria-hidden={streak === undefined}
-          style={[styles.streak, streak === undefined && styles.pending]}
-        >
-          <Icon name="zap" size="sm" color="artworkSun" />
-          <AppText
-            variant="caption"
-            weight="semibold"
-            color="onArtwork"
-            maxFontSizeMultiplier={MAX_FONT_SCALE.header}
-            style={styles.title}
-          >
-            {t('app.streak', { count: streak ?? 0 })}
-          </AppText>
-        </View>
+        <IconButton
+          icon="settings"
+          color="onArtwork"
+          label={t('journal.today.settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
       </View>
-      <IconButton
-        icon="settings"
-        color="onArtwork"
-        label={t('journal.today.settings')}
-        onPress={() => navigation.navigate('Settings')}
-      />
+      <AppText
+        variant="caption"
+        color="onArtworkMuted"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.header}
+        style={styles.date}
+      >
+        {date}
+      </AppText>
     </View>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs, marginEnd: -SPACING.md },
+  bar: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs, marginEnd: -SPACING.md },
   summary: {
     flex: 1,
     flexDirection: 'row',
@@ -69,8 +96,10 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.xs,
+    paddingVertical: SPACING.xs,
   },
-  title: { flexShrink: 1 },
+  text: { flexShrink: 1 },
+  date: { alignSelf: 'flex-start', marginTop: -SPACING.xs },
   // Reserves the chip's space, so that the verse does not move when the streak arrives.
   pending: { opacity: 0 },
   streak: {
