@@ -5,6 +5,12 @@ import { schema } from './schema';
 export type ColumnValue = string | number | boolean | null;
 export type Row = { id: string } & Record<string, ColumnValue>;
 
+export interface RowChange {
+  id: string;
+  /** Null for a removed row. */
+  row: Row | null;
+}
+
 /** The puts and deletes of one transaction. Reads do not see them until it commits. */
 export class RowBatch {
   /** By table and id. Null deletes the row. */
@@ -70,8 +76,17 @@ export class RowStore {
   }
 
   /** Calls `listener` after each commit that changes `table`. */
-  subscribe(table: string, listener: () => void): () => void {
-    return this.database.get(table).experimentalSubscribe(listener);
+  subscribe(table: string, listener: (changes: RowChange[]) => void): () => void {
+    return this.database
+      .get(table)
+      .experimentalSubscribe((operations) =>
+        listener(
+          operations.map(({ record, type }) => ({
+            id: record.id,
+            row: type === 'destroyed' ? null : { ...record._raw },
+          })),
+        ),
+      );
   }
 
   private async commit({ changes }: RowBatch): Promise<void> {

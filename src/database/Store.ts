@@ -1,9 +1,11 @@
 import type { DatabaseAdapter } from '@nozbe/watermelondb';
 
-import type { RecordType } from '@/domain/records';
+import type { LocalDate } from '@/domain/localDate';
+import type { ChapterRead, RecordType } from '@/domain/records';
 import type { Clock } from '@/platform/PlatformServices';
 
 import { decodeDocument, type DocumentKey } from './documents';
+import { LiveRecordCache } from './LiveRecordCache';
 import { RecordRepository } from './RecordRepository';
 import { RECORD_TABLES, RECORD_TYPES } from './recordTables';
 import { RowStore } from './RowStore';
@@ -19,6 +21,8 @@ export class Store {
   readonly rows: RowStore;
   readonly records: RecordRepository;
   readonly scripture: ScriptureRepository;
+  readonly chapterReads: LiveRecordCache<'chapterRead', ChapterRead>;
+  readonly reflectionDates: LiveRecordCache<'reflection', LocalDate>;
 
   constructor(
     adapter: DatabaseAdapter,
@@ -27,6 +31,8 @@ export class Store {
     this.rows = new RowStore(adapter);
     this.records = new RecordRepository(this.rows);
     this.scripture = new ScriptureRepository(this.rows);
+    this.chapterReads = new LiveRecordCache(this.rows, 'chapterRead', (read) => read);
+    this.reflectionDates = new LiveRecordCache(this.rows, 'reflection', ({ localDate }) => localDate);
   }
 
   /** Resolves once the writes are committed. Calls run one at a time and cannot nest. */

@@ -16,7 +16,7 @@ export async function getJournalStatistics(
   { store }: Services,
   today: LocalDate,
 ): Promise<JournalStatistics> {
-  const dates = (await store.records.listLive('reflection')).map(({ localDate }) => localDate);
+  const dates = await store.reflectionDates.listValues();
   return {
     ...calculateStreaks(dates, today),
     reflectionCount: dates.length,
@@ -34,7 +34,7 @@ export async function getReadingProgress(
   { store }: Services,
   { edition, outline }: ActiveEdition,
 ): Promise<ReadingProgress> {
-  const readChapterKeys = findReadChapters(edition.id, outline, await store.records.listLive('chapterRead'));
+  const readChapterKeys = findReadChapters(edition.id, outline, await store.chapterReads.listValues());
   return { readChapterKeys, percentRead: calculatePercent(readChapterKeys.size, outline.chapters.length) };
 }
 
