@@ -5,7 +5,7 @@ import { useToast, type ToastOptions } from '@/hooks/useToast';
 
 import { ToastProvider } from './ToastProvider';
 
-jest.mock('react-i18next', () => ({ useTranslation: () => ({ i18n: { language: 'en' } }) }));
+jest.mock('@/hooks/useFormatters', () => ({ useFormatters: () => ({ language: 'en' }) }));
 
 function showToasts(...toasts: ToastOptions[]) {
   const { result } = renderHook(useToast, { wrapper: ToastProvider });

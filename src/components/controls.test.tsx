@@ -8,8 +8,9 @@ import { Row } from './Row';
 import { ScrollScreen } from './Screen';
 import { SwipeToDelete } from './SwipeToDelete';
 
+jest.mock('@/hooks/useFormatters', () => ({ useFormatters: () => ({ language: 'en' }) }));
 jest.mock('react-i18next', () => ({
-  useTranslation: () => ({ t: (key: string) => key, i18n: { language: 'en' } }),
+  useTranslation: () => ({ t: (key: string) => key }),
 }));
 
 beforeEach(() => jest.useFakeTimers());

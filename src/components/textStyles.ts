@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { I18nManager, type TextStyle } from 'react-native';
 
 import { scaleSize } from '@/constants/design';
@@ -13,6 +12,7 @@ import {
   type TextVariant,
 } from '@/constants/fonts';
 import type { Direction } from '@/domain/language';
+import { useFormatters } from '@/hooks/useFormatters';
 
 export type TextAlignment = 'start' | 'center' | 'end';
 
@@ -54,7 +54,8 @@ export function getInputAlignmentStyle(direction: Direction): TextStyle {
 
 /** Returns the font of an interface text variant in the script of the current language. */
 export function useInterfaceFont(variant: TextVariant, weight?: FontWeight): TextStyle {
-  const isArabic = useTranslation().i18n.language === 'ar';
+  // `useTranslation` copies the i18n instance for each component that calls it, and every text calls this.
+  const isArabic = useFormatters().language === 'ar';
   const metrics = TEXT_VARIANTS[variant];
   const fontSize = scaleSize(metrics.fontSize);
   const fontWeight = weight ?? metrics.weight;
