@@ -20,7 +20,7 @@ interface Spelling {
 
 /** A word or a phrase that the text must have. */
 interface SearchTerm {
-  /** Part of every spelling, so that one test rejects most text. */
+  /** Part of every spelling, so that one test rejects most text. A leading space would stop the scan at every word. */
   stem: string;
   spellings: Spelling[];
   wordCount: number;
@@ -57,9 +57,7 @@ function listArabicSpellings(text: string): { stem: string; spellings: string[] 
 
 function createTerm(text: string, isQuoted: boolean): SearchTerm {
   const takesProclitics = ARABIC_WORD.test(text) && text !== ARABIC_ARTICLE;
-  const { stem, spellings } = takesProclitics
-    ? listArabicSpellings(text)
-    : { stem: ` ${text}`, spellings: [text] };
+  const { stem, spellings } = takesProclitics ? listArabicSpellings(text) : { stem: text, spellings: [text] };
   return {
     stem,
     spellings: spellings.map((spelling) => ({

@@ -13,6 +13,9 @@ export async function findMatches<Entry extends { paddedText: string }>(
   signal?: AbortSignal,
 ): Promise<Entry[]> {
   const entriesByRank = Array.from({ length: MATCH_RANKS.none }, (): Entry[] => []);
+  const [firstTerm] = query.terms;
+  if (!firstTerm) return [];
+  const { stem } = firstTerm;
   let resumeTime = performance.now();
   for (let start = 0; start < entries.length; start += BATCH_SIZE) {
     if (performance.now() - resumeTime > MAX_BLOCKING_TIME_MS) {
@@ -20,9 +23,11 @@ export async function findMatches<Entry extends { paddedText: string }>(
       resumeTime = performance.now();
     }
     if (signal?.aborted) return [];
-    for (const entry of entries.slice(start, start + BATCH_SIZE)) {
-      entriesByRank[rankText(entry.paddedText, query)]?.push(entry);
-    }
+    // Most entries lack the first term, and this test costs an interpreter a fraction of `rankText`.
+    const candidates = entries
+      .slice(start, start + BATCH_SIZE)
+      .filter((entry) => entry.paddedText.includes(stem));
+    for (const entry of candidates) entriesByRank[rankText(entry.paddedText, query)]?.push(entry);
   }
   return entriesByRank.flat();
 }
