@@ -6,7 +6,8 @@ import { useToast } from '@/hooks/useToast';
 import { Sheet } from './Sheet';
 import { ToastProvider } from './ToastProvider';
 
-jest.mock('react-i18next', () => ({ useTranslation: () => ({ t: (key) => key, i18n: { language: 'en' } }) }));
+jest.mock('@/hooks/useFormatters', () => ({ useFormatters: () => ({ language: 'en' }) }));
+jest.mock('react-i18next', () => ({ useTranslation: () => ({ t: (key) => key }) }));
 
 function renderSheet() {
   let isVisible = true;
