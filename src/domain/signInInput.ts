@@ -1,5 +1,5 @@
 export const CODE_LENGTH = 6;
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 
 /** The server decides what an address is. This catches only a typing slip, without a request. */
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;

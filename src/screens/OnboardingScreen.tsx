@@ -56,7 +56,7 @@ export function OnboardingScreen(): ReactNode {
 
   return (
     <Screen footer={footer} contentStyle={styles.fullWidth}>
-      <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
+      <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.scrollContent}>
         <WelcomeHero />
         <View style={styles.choices}>
           {isDownloading ? (

@@ -12,8 +12,8 @@ import { hasErrorCode } from '@/services/api/sendRequest';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { TextField } from '../TextField';
-import { RequestNotice } from './RequestNotice';
 import { Introduction } from './Introduction';
+import { RequestNotice } from './RequestNotice';
 
 const RESEND_DELAY_MS = 30_000;
 const CODE_PLACEHOLDER = '•'.repeat(CODE_LENGTH);

@@ -8,8 +8,8 @@ import { hasErrorCode } from '@/services/api/sendRequest';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { TextField } from '../TextField';
-import { RequestNotice } from './RequestNotice';
 import { Introduction } from './Introduction';
+import { RequestNotice } from './RequestNotice';
 
 interface EmailStepProps {
   signIn: SignIn;
