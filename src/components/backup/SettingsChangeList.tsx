@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/design';
 import { getLanguageDirection, LANGUAGE_NAMES } from '@/domain/language';
 import type { SettingsChanges } from '@/domain/restore';
 import { toReferenceDate } from '@/domain/timeOfDay';
-import { useCachedEdition } from '@/hooks/useCatalog';
+import { useCatalog } from '@/hooks/useCatalog';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 
@@ -15,7 +15,7 @@ import { DetailLine } from './DetailLine';
 
 function EditionLine({ editionId }: { editionId: string }): ReactNode {
   const { t } = useTranslation();
-  const name = useCachedEdition(editionId)?.name ?? editionId;
+  const name = useCatalog().editions?.find(({ id }) => id === editionId)?.name ?? editionId;
   return <DetailLine icon="book-open" name={t('editions.edition')} value={name} />;
 }
 

@@ -13,7 +13,7 @@ import { CalendarCard } from './CalendarCard';
 import { DayGrid } from './DayGrid';
 
 /** The same for every month, so that the buttons stay on one line or the next while the month changes. */
-const MIN_TITLE_WIDTH = scaleSize(136);
+const MIN_TITLE_WIDTH = scaleSize(132);
 const MONTHS_IN_YEAR = 12;
 const STEPS = [
   { name: 'previousYear', icon: 'chevrons-left', monthCount: -MONTHS_IN_YEAR },
@@ -79,6 +79,6 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingVertical: SPACING.sm },
   heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', alignItems: 'center' },
-  title: { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH, marginVertical: SPACING.xs, marginStart: SPACING.md },
+  title: { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH, marginVertical: SPACING.xs, marginStart: SPACING.sm },
   steps: { flexDirection: 'row' },
 });

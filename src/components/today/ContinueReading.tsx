@@ -22,7 +22,7 @@ import { SkeletonList } from '../Skeleton';
 import { Touchable } from '../Touchable';
 
 /** Below this width the goal moves to a line of its own. */
-const MIN_POSITION_WIDTH = scaleSize(170);
+const MIN_POSITION_WIDTH = scaleSize(150);
 
 function DailyGoal({ chapterCount }: { chapterCount: number }): ReactNode {
   const { t } = useTranslation();
@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
   goal: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     flexGrow: 1,
     justifyContent: 'space-between',
     maxWidth: '100%',
