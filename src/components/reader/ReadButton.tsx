@@ -34,7 +34,7 @@ export function ReadButton({ marking, onOpenOptions }: ReadButtonProps): ReactNo
   const { text, label, onPress } = getAction();
 
   return (
-    <Touchable label={label} onPress={onPress} style={styles.button}>
+    <Touchable label={label} onPress={onPress} style={[styles.button, !isReadToday && styles.wrapping]}>
       <View style={[styles.chip, isReadToday && styles.readToday]}>
         <Icon name="check-circle" size="sm" color={color} />
         <AppText
@@ -53,7 +53,8 @@ export function ReadButton({ marking, onOpenOptions }: ReadButtonProps): ReactNo
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  button: { justifyContent: 'center', maxWidth: '36%' },
+  button: { justifyContent: 'center' },
+  wrapping: { maxWidth: '36%' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
