@@ -84,6 +84,13 @@ it('ignores a scroll that arrives with a new content height', () => {
   expect(createTracker().scroll(600, { contentHeight: 9000 })).toBeNull();
 });
 
+it('ignores a scroll between a layout change and its restore', () => {
+  const { tracker, scroll } = createTracker(10);
+  scroll(tracker.requestRestore());
+
+  expect(layOut(tracker, Array(20).fill(150))(1590, { isRestorePending: true })).toBeNull();
+});
+
 it('ignores the clamp after the viewport grows', () => {
   const { tracker, scroll } = createTracker();
   scroll(2100);

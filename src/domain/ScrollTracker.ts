@@ -7,6 +7,8 @@ export interface ScrollMetrics {
   offset: number;
   contentHeight: number;
   viewportHeight: number;
+  /** Whether a layout change has been reported and `requestRestore` has not yet followed it. */
+  isRestorePending: boolean;
 }
 
 export interface UserScroll {
@@ -104,7 +106,12 @@ export class ScrollTracker {
   }
 
   /** Returns null unless the user caused the scroll. */
-  handleScroll({ offset, contentHeight, viewportHeight }: ScrollMetrics): UserScroll | null {
+  handleScroll({
+    offset,
+    contentHeight,
+    viewportHeight,
+    isRestorePending,
+  }: ScrollMetrics): UserScroll | null {
     const previousOffset = this.offset;
     this.offset = offset;
     if (this.consumePendingScroll(offset) || offset === previousOffset) return null;
@@ -112,7 +119,7 @@ export class ScrollTracker {
     const isResizing =
       !isNear(contentHeight, this.contentHeight) || !isNear(viewportHeight, this.viewportHeight);
     const isClamped = previousOffset > this.maxOffset && isNear(offset, this.maxOffset);
-    if (isResizing || isClamped) return null;
+    if (isResizing || isRestorePending || isClamped) return null;
 
     this.pendingScrolls = [];
     this.moveAnchor(offset);

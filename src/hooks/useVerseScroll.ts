@@ -86,6 +86,7 @@ export function useVerseScroll(
         offset: contentOffset.y,
         contentHeight: contentSize.height,
         viewportHeight: layoutMeasurement.height,
+        isRestorePending: frameId.current !== undefined,
       });
       progress.set(tracker.progress);
       if (userScroll) onUserScroll(userScroll);
