@@ -16,7 +16,7 @@ export function useDailyPrompt(): UseQueryResult<DailyPrompt> {
   const isFocused = useIsFocused();
   return useStoreQuery(
     ['dailyPrompt', today, language, getEditionsKey(active)],
-    ['reflection', 'drafts'],
+    ['reflection', 'textVersion', 'drafts'],
     (services) => getDailyPrompt(services, active, language, today),
     { enabled: isFocused },
   );

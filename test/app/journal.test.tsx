@@ -123,6 +123,16 @@ describe('other version', () => {
     expect(await screen.findByRole('button', { name: /Other version.*From phone$/ })).toBeVisible();
   });
 
+  it('is one press away from Today', async () => {
+    const device = await createDevice();
+    await addVersion(device, await addReflection(device, '2027-03-10'), { answer: 'From tablet' });
+    await launchApp(device);
+
+    await press('Other version');
+
+    expect(await screen.findByText('From tablet')).toBeVisible();
+  });
+
   it('changes places with the answer when kept', async () => {
     const device = await launchWithConflict();
 

@@ -7,6 +7,7 @@ import { BORDER_WIDTH, SPACING } from '@/constants/design';
 import { createStyleHook } from '@/hooks/useTheme';
 import type { DailyPrompt } from '@/services/journal/dailyPrompt';
 
+import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { QuestionText } from '../journal/QuestionText';
@@ -15,7 +16,7 @@ import { Pill } from '../Pill';
 import { SectionLabel } from '../SectionLabel';
 
 export function QuestionCard({
-  prompt: { verse, reflection, draftText },
+  prompt: { verse, reflection, draftText, hasOtherVersion },
 }: {
   prompt: DailyPrompt;
 }): ReactNode {
@@ -39,6 +40,16 @@ export function QuestionCard({
         <View style={styles.answer}>
           <TextPreview text={text} lineCount={3} color="text" />
         </View>
+      )}
+      {hasOtherVersion && (
+        <Banner
+          icon="copy"
+          message={t('journal.versions.explanation')}
+          action={{
+            label: t('journal.versions.title'),
+            onPress: () => navigation.navigate('Reflection', { localDate }),
+          }}
+        />
       )}
       <Button
         variant={isAnswered ? 'secondary' : 'primary'}

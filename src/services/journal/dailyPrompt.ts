@@ -11,11 +11,13 @@ import { locateAnchors, type Located } from '../passages';
 import type { Services } from '../Services';
 import { getDraftKey } from './drafts';
 import { getReflectionId } from './reflections';
+import { listOtherVersions } from './textRecords';
 
 export interface DailyPrompt {
   verse: Located<ReflectionSubject>;
   reflection: Reflection | null;
   draftText: string | null;
+  hasOtherVersion: boolean;
 }
 
 export async function getDailySubject(
@@ -44,5 +46,6 @@ export async function getDailyPrompt(
   const subject =
     reflection ?? draftSubject ?? (await getDailySubject(services, active, language, localDate));
   const [verse] = await locateAnchors<ReflectionSubject>(services, active.installedEditions, [subject]);
-  return { verse: verse!, reflection, draftText: draft?.text ?? null };
+  const hasOtherVersion = reflection !== null && (await listOtherVersions(services, [reflection])).length > 0;
+  return { verse: verse!, reflection, draftText: draft?.text ?? null, hasOtherVersion };
 }

@@ -26,6 +26,19 @@ async function openAfterFlush(page, path) {
   await page.goto(path);
 }
 
+async function openWithOtherVersion(page, t, path) {
+  await answer(page, t);
+  await openAfterFlush(page, `/reflection/${TODAY}`);
+  await deleteReflection(page, t);
+  await press(page, t('journal.today.answer'));
+  await write(page, 'A conversation that I keep putting off.');
+  await press(page, t('common.save'));
+  await openAfterFlush(page, '/settings/recently-deleted');
+  await page.getByText(t('journal.deleted.restore'), { exact: true }).click();
+  await openAfterFlush(page, path);
+  await page.getByText(t('journal.versions.title')).filter({ visible: true }).waitFor();
+}
+
 export const SCENES: Scene[] = [
   { name: 'today', path: '/today', hasReadStates: true },
   { name: 'journal', path: '/journal', hasReadStates: true },
@@ -78,18 +91,13 @@ export const SCENES: Scene[] = [
     name: 'reflection-other-version',
     path: `/reflect/${TODAY}`,
     demo: 'empty',
-    async prepare(page, t) {
-      await answer(page, t);
-      await openAfterFlush(page, `/reflection/${TODAY}`);
-      await deleteReflection(page, t);
-      await press(page, t('journal.today.answer'));
-      await write(page, 'A conversation that I keep putting off.');
-      await press(page, t('common.save'));
-      await openAfterFlush(page, '/settings/recently-deleted');
-      await page.getByText(t('journal.deleted.restore'), { exact: true }).click();
-      await openAfterFlush(page, `/reflection/${TODAY}`);
-      await page.getByText(t('journal.versions.title')).waitFor();
-    },
+    prepare: (page, t) => openWithOtherVersion(page, t, `/reflection/${TODAY}`),
+  },
+  {
+    name: 'today-other-version',
+    path: `/reflect/${TODAY}`,
+    demo: 'empty',
+    prepare: (page, t) => openWithOtherVersion(page, t, '/today'),
   },
   {
     name: 'celebration',
