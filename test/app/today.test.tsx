@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { RecordRepository } from '@/database/RecordRepository';
+import { LiveRecordCache } from '@/database/LiveRecordCache';
 import { ScriptureRepository } from '@/database/ScriptureRepository';
 import { parseVerseKey } from '@/domain/scripture';
 import { saveReadingPosition } from '@/services/readingPositions';
@@ -13,7 +13,7 @@ import { addStreak, answerToday, findField } from '../writing';
 const TODAYS_VERSE = parseVerseKey('JHN 13:34');
 
 afterEach(() => {
-  for (const method of [RecordRepository.prototype.listLive, ScriptureRepository.prototype.listChapters]) {
+  for (const method of [LiveRecordCache.prototype.listValues, ScriptureRepository.prototype.listChapters]) {
     if (jest.isMockFunction(method)) method.mockRestore();
   }
 });
@@ -47,11 +47,7 @@ describe('verse', () => {
 
   it('does not wait for the counters', async () => {
     const device = await createDevice();
-    const { listLive } = RecordRepository.prototype;
-    jest.spyOn(RecordRepository.prototype, 'listLive').mockImplementation(function (type, ...clauses) {
-      const isFullScan = ['reflection', 'chapterRead'].includes(type) && clauses.length === 0;
-      return isFullScan ? new Promise(() => undefined) : listLive.call(this, type, ...clauses);
-    });
+    jest.spyOn(LiveRecordCache.prototype, 'listValues').mockReturnValue(new Promise(() => undefined));
 
     await launchApp(device);
 
