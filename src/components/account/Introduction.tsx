@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RADIUS, RING_SIZE, SPACING } from '@/constants/design';
+import { MAX_FONT_SCALE, RADIUS, RING_SIZE, SPACING } from '@/constants/design';
 import { createStyleHook } from '@/hooks/useTheme';
 
 import { AppText } from '../AppText';
@@ -37,7 +37,12 @@ export function Introduction({ title, message, icon, email }: IntroductionProps)
           </AppText>
         )}
         {email !== undefined && (
-          <AppText variant="label" weight="semibold" align="center">
+          <AppText
+            variant="label"
+            weight="semibold"
+            align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.header}
+          >
             {email}
           </AppText>
         )}
