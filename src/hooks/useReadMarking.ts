@@ -5,16 +5,15 @@ import { AppState } from 'react-native';
 
 import type { LocalDate } from '@/domain/localDate';
 import type { ChapterOutline } from '@/domain/outline';
-import { toChapterKey } from '@/domain/scripture';
-import { getChapterReadState, markChapterRead } from '@/services/chapterReads';
+import { markChapterRead } from '@/services/chapterReads';
 import { recordReadingMilestones } from '@/services/milestones';
 
 import { useIsAppLocked } from './useAppLock';
 import { useAppStateChange } from './useAppStateChange';
+import { useChapterReadState } from './useChapterQueries';
 import { useFormatters } from './useFormatters';
 import { useMilestoneAnnouncement } from './useMilestoneAnnouncement';
 import { useActiveEdition } from './usePreferences';
-import { useStoreQuery } from './useStoreQuery';
 import { useDeleteWithUndo, useWrite } from './useWrite';
 
 const READING_SECONDS = 30;
@@ -66,11 +65,7 @@ export function useReadMarking(chapter: ChapterOutline, visitKey: string, isCove
   const announceMilestones = useMilestoneAnnouncement();
   const markedVisitKey = useRef<string>(null);
   const writingVisitKey = useRef<string>(null);
-  const { data } = useStoreQuery(
-    ['chapterReadState', active.edition.sha256, toChapterKey(chapter)],
-    ['chapterRead'],
-    (services) => getChapterReadState(services, active.edition.id, chapter),
-  );
+  const { data } = useChapterReadState(chapter);
 
   async function markRead(): Promise<void> {
     if (writingVisitKey.current === visitKey) return;

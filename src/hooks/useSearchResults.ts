@@ -1,9 +1,4 @@
-import {
-  keepPreviousData,
-  type QueryKey,
-  useInfiniteQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { type QueryKey, useInfiniteQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { parseSearchQuery, type SearchQuery } from '@/domain/searchQuery';
@@ -58,7 +53,9 @@ export function useSearchResults<Entry extends { paddedText: string }, Item>({
     initialPageParam: null as { matches: Entry[]; end: number } | null,
     getNextPageParam: ({ matches, end }) => (end < matches.length ? { matches, end } : null),
     enabled: text !== '' && index.data !== undefined,
-    placeholderData: text === '' ? undefined : keepPreviousData,
+    // An empty search has no pages, so the results from before the field was cleared do not return.
+    initialData: text === '' ? { pages: [], pageParams: [] } : undefined,
+    placeholderData: (previous) => (previous?.pages.length ? previous : undefined),
     structuralSharing: false,
     staleTime: Infinity,
     gcTime: 0,

@@ -13,10 +13,16 @@ import type { Services } from '@/services/Services';
 
 import { useServices } from './useServices';
 
-type StoreQueryOptions<Data> = Pick<
-  UseQueryOptions<Data>,
-  'enabled' | 'placeholderData' | 'gcTime' | 'notifyOnChangeProps'
->;
+type StoreQueryOptions<Data> = Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData' | 'gcTime'>;
+
+/** The options of a query that stays current until a commit to one of `sources`. */
+export function createStoreQuery<Data>(
+  queryKey: QueryKey,
+  sources: readonly DataSource[],
+  queryFn: () => Promise<Data>,
+): UseQueryOptions<Data> {
+  return { queryKey, queryFn, meta: { sources }, staleTime: Infinity };
+}
 
 /**
  * Reads the device database, and reads again after each commit to one of `sources`. Unchanged parts of the
@@ -29,13 +35,7 @@ export function useStoreQuery<Data>(
   options?: StoreQueryOptions<Data>,
 ): UseQueryResult<Data> {
   const services = useServices();
-  return useQuery({
-    queryKey,
-    queryFn: () => load(services),
-    meta: { sources },
-    staleTime: Infinity,
-    ...options,
-  });
+  return useQuery({ ...createStoreQuery(queryKey, sources, () => load(services)), ...options });
 }
 
 export function useDocument<Value>(key: DocumentKey<Value>): UseQueryResult<Value> {

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppearanceControls } from '@/components/appearance/AppearanceControls';
 import { DownloadPrompt } from '@/components/editions/DownloadPrompt';
 import { ErrorState } from '@/components/ErrorState';
+import { AdjacentChapterPrefetch } from '@/components/reader/AdjacentChapterPrefetch';
 import { ChapterSkeleton } from '@/components/reader/ChapterSkeleton';
 import { ChapterView } from '@/components/reader/ChapterView';
 import { MissingPassage } from '@/components/reader/MissingPassage';
@@ -12,11 +13,11 @@ import { NoteChooser } from '@/components/reader/NoteChooser';
 import { PassagePicker } from '@/components/reader/PassagePicker';
 import { ReaderHeader } from '@/components/reader/ReaderHeader';
 import { Sheet } from '@/components/Sheet';
-import { getCanonicalChapter } from '@/domain/outline';
+import { type ChapterOutline, getCanonicalChapter } from '@/domain/outline';
 import { findAdjacentChapters } from '@/domain/readerTarget';
 import type { Note } from '@/domain/records';
 import type { Anchor } from '@/domain/scripture';
-import { useAnnotatedChapter } from '@/hooks/useAnnotatedChapter';
+import { useAnnotatedChapter, useChapterLoader } from '@/hooks/useChapterQueries';
 import { usePendingEditionId } from '@/hooks/usePendingEdition';
 import { useActiveEdition } from '@/hooks/usePreferences';
 import { useReaderLocation } from '@/hooks/useReaderLocation';
@@ -36,9 +37,14 @@ export function ReaderScreen({ navigation, route }: StackScreenProps<'Reader'>):
   const target = location.target?.status === 'found' && !pendingEditionId ? location.target : undefined;
   const adjacent = target && findAdjacentChapters(outline, target.chapter);
   const { data: chapter, isError, refetch } = useAnnotatedChapter(target?.chapter);
-  // The adjacent chapters load once this one has, so that turning to one needs no read.
-  useAnnotatedChapter(chapter && adjacent?.next, { isPrefetch: true });
-  useAnnotatedChapter(chapter && adjacent?.previous, { isPrefetch: true });
+  const loadChapter = useChapterLoader();
+
+  // With the chapter loaded, the Reader replaces its text without a skeleton in between.
+  async function openPickedChapter(picked: ChapterOutline): Promise<void> {
+    await loadChapter(picked);
+    closeSheet();
+    location.openChapter(picked);
+  }
 
   function openNoteEditor({ bookId, chapter, verse }: Anchor, noteId?: string): void {
     closeSheet();
@@ -83,14 +89,12 @@ export function ReaderScreen({ navigation, route }: StackScreenProps<'Reader'>):
       ) : (
         !pendingEditionId && <ScrollView contentContainerStyle={styles.status}>{renderStatus()}</ScrollView>
       )}
+      {target && chapter && <AdjacentChapterPrefetch chapter={target.chapter} />}
       {pendingEditionId && <DownloadPrompt editionId={pendingEditionId} />}
       {sheet?.type === 'picker' && (
         <PassagePicker
           current={target?.chapter}
-          onSelectChapter={(selected) => {
-            closeSheet();
-            location.openChapter(selected);
-          }}
+          onSelectChapter={openPickedChapter}
           onSelectPosition={(ref) => {
             closeSheet();
             location.openVerse(ref);

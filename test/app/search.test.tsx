@@ -107,6 +107,17 @@ describe('scripture search', () => {
     expect(await screen.findByRole('button', { name: /^1 .*my shepherd/ })).toBeOnTheScreen();
   });
 
+  it('does not bring back earlier results after the field was cleared', async () => {
+    await searchOn(await createDevice(), 'shepherd want');
+    await listResultReferences();
+    await typeSearch('');
+    await screen.findByText('Find a word or a passage');
+
+    await typeSearch('melchizedek');
+
+    expect(await listResultReferences()).toEqual(['Genesis 14:18', 'Psalm 110:4']);
+  });
+
   it('opens the same verse from a result of the previous edition while the new index loads', async () => {
     await searchOn(await createDevice({ editionIds: ['en-kjv', 'en-dra'] }), 'shepherd want');
     await press(/^Psalm 23:1/);
