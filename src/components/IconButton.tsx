@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ColorRole } from '@/constants/colors';
@@ -12,13 +12,18 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   color?: ColorRole;
 }
 
-export function IconButton({ icon, color = 'textMuted', style, ...props }: IconButtonProps): ReactNode {
+export const IconButton = memo(function IconButton({
+  icon,
+  color = 'textMuted',
+  style,
+  ...props
+}: IconButtonProps): ReactNode {
   return (
     <Touchable {...props} style={[styles.button, style]}>
       <Icon name={icon} size="lg" color={color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center' },

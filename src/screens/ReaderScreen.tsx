@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -33,6 +33,9 @@ export function ReaderScreen({ navigation, route }: StackScreenProps<'Reader'>):
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
   const openPicker = (): void => setSheet({ type: 'picker' });
+  // Stable callbacks keep these header buttons from rendering on each page turn.
+  const openAppearance = useCallback(() => setSheet({ type: 'appearance' }), []);
+  const goBack = useCallback(() => navigation.pop(), [navigation]);
 
   const target = location.target?.status === 'found' && !pendingEditionId ? location.target : undefined;
   const adjacent = target && findAdjacentChapters(outline, target.chapter);
@@ -71,10 +74,10 @@ export function ReaderScreen({ navigation, route }: StackScreenProps<'Reader'>):
     <View style={styles.screen}>
       <ReaderHeader
         chapter={target?.chapter}
-        onBack={() => navigation.pop()}
+        onBack={goBack}
         onOpenPicker={openPicker}
         onOpenNotes={openChapterNotes}
-        onOpenAppearance={() => setSheet({ type: 'appearance' })}
+        onOpenAppearance={openAppearance}
       />
       {target && adjacent && chapter && openChapterNotes ? (
         <ChapterView

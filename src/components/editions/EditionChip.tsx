@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCachedEdition } from '@/hooks/useCatalog';
@@ -9,7 +9,11 @@ import { useActiveEdition } from '@/hooks/usePreferences';
 import { HeaderChip } from '../HeaderChip';
 
 /** Names the chosen edition in a header, and opens the edition picker. */
-export function EditionChip({ hasChevron = true }: { hasChevron?: boolean }): ReactNode {
+export const EditionChip = memo(function EditionChip({
+  hasChevron = true,
+}: {
+  hasChevron?: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { edition } = useActiveEdition();
@@ -22,4 +26,4 @@ export function EditionChip({ hasChevron = true }: { hasChevron?: boolean }): Re
       onPress={() => navigation.navigate('Editions')}
     />
   );
-}
+});
