@@ -55,8 +55,7 @@ export async function recordReadingMilestones(
 /** Merged reflections can complete a run that has since ended. Each milestone takes the date that completed it. */
 async function recordPastStreakMilestones(services: Services): Promise<void> {
   const today = getToday(services);
-  const reflections = await services.store.records.listLive('reflection');
-  const dates = reflections.map(({ localDate }) => localDate).filter((localDate) => localDate <= today);
+  const dates = (await services.store.reflectionDates.listValues()).filter((localDate) => localDate <= today);
   for (const milestoneId of STREAK_MILESTONE_IDS) {
     const localDate = findStreakCompletionDate(dates, STREAK_TARGETS[milestoneId]);
     if (localDate) await recordMilestones(services, [milestoneId], parseLocalDate(localDate).getTime());
