@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { RADIUS, SIZE, SPACING } from '@/constants/design';
+import { RADIUS, SPACING } from '@/constants/design';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { createStyleHook } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -28,7 +29,7 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().width < SIZE.compactBreakpoint && options.length > 3;
+  const isCompact = useIsCompactWidth() && options.length > 3;
   const isTabList = role === 'tablist';
   return (
     <View role={role} aria-label={label} style={[styles.track, style]}>

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
@@ -14,6 +14,7 @@ import {
   SIZE,
   SPACING,
 } from '@/constants/design';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { createStyleHook, useTheme } from '@/hooks/useTheme';
 
 /** Returns the `tabBarIcon` option of a tab. */
@@ -27,7 +28,7 @@ export function createTabIcon(name: IconName): (props: { focused: boolean }) => 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isCompact = useWindowDimensions().width < SIZE.compactBreakpoint;
+  const isCompact = useIsCompactWidth();
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
