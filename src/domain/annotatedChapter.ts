@@ -26,16 +26,17 @@ export function annotateChapter(
 ): AnnotatedChapter {
   const colorsByKey = new Map(highlights.map((highlight) => [toVerseKey(highlight), highlight.color]));
   const savedKeys = new Set(favorites.map(toVerseKey));
-  const verseNotes = notes.flatMap((note) =>
-    note.verse === null ? [] : [{ note, key: toVerseKey({ ...note, verse: note.verse }) }],
-  );
+  const verseNotes = notes.filter((note): note is Note & VerseRef => note.verse !== null);
+  const notedKeys = new Set(verseNotes.map(toVerseKey));
   const verses = chapter.verses.map((verse) => {
     const keys = getCanonicalRefs(chapter, verse).map(toVerseKey);
     return {
       ...verse,
       color: keys.map((key) => colorsByKey.get(key)).find(Boolean) ?? null,
       isSaved: keys.some((key) => savedKeys.has(key)),
-      notes: verseNotes.filter(({ key }) => keys.includes(key)).map(({ note }) => note),
+      notes: keys.some((key) => notedKeys.has(key))
+        ? verseNotes.filter((note) => keys.includes(toVerseKey(note)))
+        : [],
     };
   });
   return { ...chapter, verses, notes: notes.filter(({ verse }) => verse === null) };

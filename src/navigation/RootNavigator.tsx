@@ -45,6 +45,7 @@ const EDITOR_OPTIONS = { animation: 'slide_from_bottom' } as const;
 /** iOS 26 goes back on a swipe from anywhere, which would take the swipe to the previous chapter. */
 const READER_OPTIONS = { fullScreenGestureEnabled: false };
 
+/** With Metro's inline requires, `getComponent` evaluates a screen's module when the screen first opens. */
 export function RootNavigator(): ReactNode {
   const { reminders } = useServices().platform;
   const { colors, isDark } = useTheme();
@@ -78,30 +79,34 @@ export function RootNavigator(): ReactNode {
       <Stack.Navigator screenOptions={{ headerShown: false, contentStyle: sideInsetStyle }}>
         {isOnboarded ? (
           <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="Celebration" component={CelebrationScreen} options={{ animation: 'fade' }} />
-            <Stack.Screen name="Reflect" component={ReflectScreen} options={EDITOR_OPTIONS} />
-            <Stack.Screen name="Reflection" component={ReflectionScreen} />
-            <Stack.Screen name="JournalCalendar" component={JournalCalendarScreen} />
-            <Stack.Screen name="JournalSearch" component={JournalSearchScreen} />
-            <Stack.Screen name="NoteEditor" component={NoteEditorScreen} options={EDITOR_OPTIONS} />
-            <Stack.Screen name="Book" component={BookScreen} />
-            <Stack.Screen name="Reader" component={ReaderScreen} options={READER_OPTIONS} />
-            <Stack.Screen name="Compare" component={CompareScreen} />
-            <Stack.Screen name="Search" component={SearchScreen} />
-            <Stack.Screen name="Theme" component={ThemeScreen} />
-            <Stack.Screen name="Plan" component={PlanScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
-            <Stack.Screen name="Language" component={LanguageScreen} />
-            <Stack.Screen name="Editions" component={EditionsScreen} />
-            <Stack.Screen name="SignIn" component={SignInScreen} />
-            <Stack.Screen name="Account" component={AccountScreen} />
-            <Stack.Screen name="Backup" component={BackupScreen} />
-            <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
-            <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+            <Stack.Screen
+              name="Celebration"
+              getComponent={() => CelebrationScreen}
+              options={{ animation: 'fade' }}
+            />
+            <Stack.Screen name="Reflect" getComponent={() => ReflectScreen} options={EDITOR_OPTIONS} />
+            <Stack.Screen name="Reflection" getComponent={() => ReflectionScreen} />
+            <Stack.Screen name="JournalCalendar" getComponent={() => JournalCalendarScreen} />
+            <Stack.Screen name="JournalSearch" getComponent={() => JournalSearchScreen} />
+            <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} options={EDITOR_OPTIONS} />
+            <Stack.Screen name="Book" getComponent={() => BookScreen} />
+            <Stack.Screen name="Reader" getComponent={() => ReaderScreen} options={READER_OPTIONS} />
+            <Stack.Screen name="Compare" getComponent={() => CompareScreen} />
+            <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+            <Stack.Screen name="Theme" getComponent={() => ThemeScreen} />
+            <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
+            <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="Language" getComponent={() => LanguageScreen} />
+            <Stack.Screen name="Editions" getComponent={() => EditionsScreen} />
+            <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+            <Stack.Screen name="Account" getComponent={() => AccountScreen} />
+            <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+            <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
+            <Stack.Screen name="About" getComponent={() => AboutScreen} />
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

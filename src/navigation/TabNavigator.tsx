@@ -26,11 +26,11 @@ export function TabNavigator(): ReactNode {
   const getOptions = (tab: keyof typeof ICONS) => ({ title: t(`app.tabs.${tab}`), tabBarIcon: ICONS[tab] });
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tab.Screen name="Today" component={TodayScreen} options={getOptions('today')} />
-      <Tab.Screen name="Bible" component={BibleScreen} options={getOptions('bible')} />
-      <Tab.Screen name="Journal" component={JournalScreen} options={getOptions('journal')} />
-      <Tab.Screen name="Library" component={LibraryScreen} options={getOptions('library')} />
-      <Tab.Screen name="Progress" component={ProgressScreen} options={getOptions('progress')} />
+      <Tab.Screen name="Today" getComponent={() => TodayScreen} options={getOptions('today')} />
+      <Tab.Screen name="Bible" getComponent={() => BibleScreen} options={getOptions('bible')} />
+      <Tab.Screen name="Journal" getComponent={() => JournalScreen} options={getOptions('journal')} />
+      <Tab.Screen name="Library" getComponent={() => LibraryScreen} options={getOptions('library')} />
+      <Tab.Screen name="Progress" getComponent={() => ProgressScreen} options={getOptions('progress')} />
     </Tab.Navigator>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,6 +26,9 @@ export function TodayScreen(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { data: prompt, isPending, isError, refetch } = useDailyPrompt();
+  // The verse usually arrives before a second frame, so the animated skeletons do not mount ahead of it.
+  const isPastFirstFrame = useDeferredValue(true, false);
+  const isLoading = isPending && isPastFirstFrame;
   // The statistics read every record, so they start only once the verse is on the screen.
   const statistics = useJournalStatistics({ enabled: prompt !== undefined });
   return (
@@ -37,12 +40,12 @@ export function TodayScreen(): ReactNode {
           <View style={styles.hero}>
             <TodayHeader streak={statistics.data?.currentStreak} />
             {prompt && <DailyVerse verse={prompt.verse} />}
-            {isPending && <DailyVerseSkeleton />}
+            {isLoading && <DailyVerseSkeleton />}
             {isError && !prompt && <View style={styles.horizon} />}
           </View>
         </View>
         <View style={styles.cards}>
-          {isPending && <SkeletonList rowCount={3} />}
+          {isLoading && <SkeletonList rowCount={3} />}
           {isError && (
             <Card variant="raised">
               <ErrorState onRetry={refetch} />
