@@ -77,16 +77,14 @@ export class RowStore {
 
   /** Calls `listener` after each commit that changes `table`. */
   subscribe(table: string, listener: (changes: RowChange[]) => void): () => void {
-    return this.database
-      .get(table)
-      .experimentalSubscribe((operations) =>
-        listener(
-          operations.map(({ record, type }) => ({
-            id: record.id,
-            row: type === 'destroyed' ? null : { ...record._raw },
-          })),
-        ),
-      );
+    return this.database.get(table).experimentalSubscribe((operations) =>
+      listener(
+        operations.map(({ record, type }) => ({
+          id: record.id,
+          row: type === 'destroyed' ? null : { ...record._raw },
+        })),
+      ),
+    );
   }
 
   private async commit({ changes }: RowBatch): Promise<void> {
