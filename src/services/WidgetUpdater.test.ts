@@ -61,7 +61,7 @@ it.each([
   );
 });
 
-it('reads again only the records that changed', async () => {
+it('updates after a save without reading a table again', async () => {
   const device = await createDevice();
   await addChapterRead(device, 'GEN', 1);
   const updater = await createUpdater(device);
@@ -72,7 +72,7 @@ it('reads again only the records that changed', async () => {
   updater.invalidate('reflection');
   await updater.updateSnapshot();
 
-  expect(fetchRows.mock.calls.map(([table]) => table)).toEqual(['reflections']);
+  expect(fetchRows).not.toHaveBeenCalled();
   expect(device.widgetStorage.snapshot).toMatchObject({
     streakLabel: '1-day streak',
     percentageLabel: '0.1% read',
