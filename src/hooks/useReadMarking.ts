@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 
 import type { LocalDate } from '@/domain/localDate';
 import type { ChapterOutline } from '@/domain/outline';
-import { markChapterRead } from '@/services/chapterReads';
+import { listChapterReads, markChapterRead } from '@/services/chapterReads';
 import { recordReadingMilestones } from '@/services/milestones';
 
 import { useIsAppLocked } from './useAppLock';
@@ -84,7 +84,10 @@ export function useReadMarking(chapter: ChapterOutline, visitKey: string, isCove
 
   function markUnread(): void {
     markedVisitKey.current = visitKey;
-    void deleteWithUndo(data?.reads ?? [], t('reader.markedUnread', { reference: formatReference(chapter) }));
+    void runWrite(async (services) => {
+      const reads = await listChapterReads(services, active.edition.id, chapter);
+      await deleteWithUndo(reads, t('reader.markedUnread', { reference: formatReference(chapter) }));
+    });
   }
 
   useReadingTimer(visitKey, isCovered, markReadOnce);

@@ -14,25 +14,51 @@ const MAX_CHAPTER_OFFSET = 2;
 export interface ChapterReadState {
   /** Undefined when the chapter is unread. */
   lastReadDate: LocalDate | undefined;
-  /** The reads that marking the chapter unread deletes. */
-  reads: ChapterRead[];
 }
 
-export async function getChapterReadState(
+/** Returns the reads that share a canonical chapter with `chapter`, newest first. */
+function listOverlappingReads(
   { store }: Services,
-  editionId: string,
   chapter: ChapterOutline,
-): Promise<ChapterReadState> {
+  ...clauses: Q.Clause[]
+): Promise<ChapterRead[]> {
   const { firstChapter, lastChapter } = getCanonicalRange(chapter);
-  const nearbyReads = await store.records.listLive(
+  return store.records.listLive(
     'chapterRead',
     Q.where('book_id', chapter.bookId),
     Q.where('first_chapter', Q.between(firstChapter - MAX_CHAPTER_OFFSET, lastChapter)),
+    Q.where('last_chapter', Q.gte(firstChapter)),
+    Q.sortBy('local_date', Q.desc),
+    ...clauses,
   );
-  const isRead = findReadChapters(editionId, new Outline([chapter]), nearbyReads).size > 0;
-  const reads = nearbyReads.filter((read) => isReadOfChapter(read, editionId, chapter));
-  const dates = reads.map(({ localDate }) => localDate).sort();
-  return { lastReadDate: isRead ? dates.at(-1) : undefined, reads };
+}
+
+/** Returns the reads that marking the chapter unread deletes. */
+export async function listChapterReads(
+  services: Services,
+  editionId: string,
+  chapter: ChapterOutline,
+): Promise<ChapterRead[]> {
+  const reads = await listOverlappingReads(services, chapter);
+  return reads.filter((read) => isReadOfChapter(read, editionId, chapter));
+}
+
+export async function getChapterReadState(
+  services: Services,
+  editionId: string,
+  chapter: ChapterOutline,
+): Promise<ChapterReadState> {
+  const findLastReadDate = (reads: readonly ChapterRead[]): LocalDate | undefined =>
+    findReadChapters(editionId, new Outline([chapter]), reads).size > 0
+      ? reads.find((read) => isReadOfChapter(read, editionId, chapter))?.localDate
+      : undefined;
+  // The newest read decides, however often the chapter was read, unless it covers only a part of it.
+  const newestReads = await listOverlappingReads(services, chapter, Q.take(1));
+  if (newestReads.length === 0) return { lastReadDate: undefined };
+  return {
+    lastReadDate:
+      findLastReadDate(newestReads) ?? findLastReadDate(await listOverlappingReads(services, chapter)),
+  };
 }
 
 /** Adds a read for today, also when the chapter was read before. */
