@@ -45,41 +45,49 @@ export function PagedCardList<Item>({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
-  if (!items?.length) {
-    return (
-      <ScrollView {...KEYBOARD_PROPS} tabIndex={0} contentContainerStyle={[contentStyle, styles.state]}>
-        {items && header}
-        {isError ? <ErrorState onRetry={retry} /> : items ? emptyState : <SkeletonList />}
-      </ScrollView>
-    );
-  }
+  const isEmpty = !items?.length;
+  // The list stays mounted while it is empty, so that its first items do not wait for its own mount and layout.
   return (
-    <FlashList
-      {...KEYBOARD_PROPS}
-      ref={listRef}
-      data={items}
-      keyExtractor={getKey}
-      getItemType={getItemType}
-      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
-      ListHeaderComponent={header}
-      ListFooterComponent={
-        isError ? (
-          <Banner
-            tone="error"
-            message={t('common.loadFailedMessage')}
-            action={{ label: t('common.retry'), onPress: retry }}
-          />
-        ) : null
-      }
-      maintainVisibleContentPosition={POSITION_MAINTENANCE}
-      onEndReached={loadMore}
-      onEndReachedThreshold={1}
-      contentContainerStyle={contentStyle}
-    />
+    <View style={styles.fill}>
+      <FlashList
+        {...KEYBOARD_PROPS}
+        ref={listRef}
+        data={items}
+        keyExtractor={getKey}
+        getItemType={getItemType}
+        renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+        ListHeaderComponent={isEmpty ? null : header}
+        ListFooterComponent={
+          isError && !isEmpty ? (
+            <Banner
+              tone="error"
+              message={t('common.loadFailedMessage')}
+              action={{ label: t('common.retry'), onPress: retry }}
+            />
+          ) : null
+        }
+        maintainVisibleContentPosition={POSITION_MAINTENANCE}
+        onEndReached={loadMore}
+        onEndReachedThreshold={1}
+        contentContainerStyle={contentStyle}
+      />
+      {isEmpty && (
+        <ScrollView
+          {...KEYBOARD_PROPS}
+          tabIndex={0}
+          style={StyleSheet.absoluteFill}
+          contentContainerStyle={[contentStyle, styles.state]}
+        >
+          {items && header}
+          {isError ? <ErrorState onRetry={retry} /> : items ? emptyState : <SkeletonList />}
+        </ScrollView>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   state: { flexGrow: 1 },
   item: { paddingBottom: SPACING.md },
 });

@@ -10,6 +10,7 @@ import type { PagedList } from './useStoreQuery';
 
 /** A little over two screens: each item can need another chapter from the database. */
 const RESULT_PAGE_SIZE = 12;
+const NO_ITEMS: never[] = [];
 
 /** How long an index of several megabytes stays in memory after its screen closes. */
 export const SEARCH_INDEX_RETENTION_MS = 60_000;
@@ -61,12 +62,13 @@ export function useSearchResults<Entry extends { paddedText: string }, Item>({
     gcTime: 0,
   });
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+  const isVisible = text !== '' && (items !== undefined || isError || !index.isSuccess);
   return {
-    items,
-    isVisible: text !== '' && (items !== undefined || isError || !index.isSuccess),
+    items: isVisible ? items : NO_ITEMS,
+    isVisible,
     totalCount: data?.pages[0]?.matches.length ?? 0,
     searchKey: data?.pages[0]?.searchKey,
-    isError: isError || index.isError,
+    isError: isVisible && (isError || index.isError),
     loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
     retry: () => void (index.isError ? index.refetch() : refetch()),
   };

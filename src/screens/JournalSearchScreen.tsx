@@ -7,6 +7,7 @@ import { FilterChipRow } from '@/components/FilterChipRow';
 import { PagedCardList } from '@/components/PagedCardList';
 import { MatchedRecordCard } from '@/components/search/MatchedRecordCard';
 import { ResultSummary } from '@/components/search/ResultSummary';
+import { SearchIntroduction } from '@/components/search/SearchIntroduction';
 import { SearchLayout } from '@/components/search/SearchLayout';
 import { useJournalSearch } from '@/hooks/useJournalSearch';
 import { useSearchInput } from '@/hooks/useSearchInput';
@@ -22,7 +23,6 @@ export function JournalSearchScreen(): ReactNode {
     <SearchLayout
       label={t('search.journal.label')}
       input={input}
-      areResultsVisible={results.isVisible}
       filters={
         <FilterChipRow label={t('search.journal.typeFilter')}>
           {TYPE_FILTERS.map((type) => (
@@ -36,9 +36,6 @@ export function JournalSearchScreen(): ReactNode {
           ))}
         </FilterChipRow>
       }
-      introduction={
-        <EmptyState title={t('search.journal.introTitle')} message={t('search.journal.introMessage')} />
-      }
     >
       <PagedCardList
         list={results}
@@ -51,7 +48,15 @@ export function JournalSearchScreen(): ReactNode {
             <ResultSummary countLabel={t('search.journal.entryCount', { count: results.totalCount })} />
           ) : undefined
         }
-        emptyState={<EmptyState title={t('search.noResultsTitle')} message={t('search.noResultsMessage')} />}
+        emptyState={
+          results.isVisible ? (
+            <EmptyState title={t('search.noResultsTitle')} message={t('search.noResultsMessage')} />
+          ) : (
+            <SearchIntroduction input={input}>
+              <EmptyState title={t('search.journal.introTitle')} message={t('search.journal.introMessage')} />
+            </SearchIntroduction>
+          )
+        }
       />
     </SearchLayout>
   );

@@ -8,6 +8,7 @@ import { RecentSearches } from '@/components/search/RecentSearches';
 import { ReferenceJumpCard } from '@/components/search/ReferenceJumpCard';
 import { ResultSummary } from '@/components/search/ResultSummary';
 import { ScopeFilter } from '@/components/search/ScopeFilter';
+import { SearchIntroduction } from '@/components/search/SearchIntroduction';
 import { SearchLayout } from '@/components/search/SearchLayout';
 import { type Anchor, toVerseKey } from '@/domain/scripture';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -55,10 +56,8 @@ export function SearchScreen(): ReactNode {
     <SearchLayout
       label={t('search.scripture.label')}
       input={input}
-      areResultsVisible={results.isVisible}
       onSubmit={submitSearch}
       filters={<ScopeFilter scope={scope} onChange={setScope} />}
-      introduction={<RecentSearches onSelect={input.setText} />}
     >
       <PagedCardList<MatchedPassage>
         list={results}
@@ -66,23 +65,31 @@ export function SearchScreen(): ReactNode {
         getKey={({ passage }) => toVerseKey(passage)}
         renderItem={(match) => <MatchedPassageCard match={match} onOpen={openResult} />}
         header={
-          <>
-            {jump && <ReferenceJumpCard jump={jump} onPress={() => openResult(jump, input.text)} />}
-            {results.totalCount > 0 && (
-              <ResultSummary
-                countLabel={t('search.scripture.verseCount', { count: results.totalCount })}
-                sourceName={edition.abbreviation}
-              />
-            )}
-          </>
+          !results.isVisible ? undefined : (
+            <>
+              {jump && <ReferenceJumpCard jump={jump} onPress={() => openResult(jump, input.text)} />}
+              {results.totalCount > 0 && (
+                <ResultSummary
+                  countLabel={t('search.scripture.verseCount', { count: results.totalCount })}
+                  sourceName={edition.abbreviation}
+                />
+              )}
+            </>
+          )
         }
         emptyState={
-          !jump && (
-            <EmptyState
-              title={t('search.noResultsTitle')}
-              message={t('search.noResultsMessage')}
-              action={isFiltered ? { ...clearScope, variant: 'secondary' } : undefined}
-            />
+          !results.isVisible ? (
+            <SearchIntroduction input={input}>
+              <RecentSearches onSelect={input.setText} />
+            </SearchIntroduction>
+          ) : (
+            !jump && (
+              <EmptyState
+                title={t('search.noResultsTitle')}
+                message={t('search.noResultsMessage')}
+                action={isFiltered ? { ...clearScope, variant: 'secondary' } : undefined}
+              />
+            )
           )
         }
       />
