@@ -59,7 +59,11 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<Type> } = {
       localDate: 'string',
       readAt: 'number',
     },
-    indexes: [['local_date'], ['book_id', 'first_chapter']],
+    // The second index answers the search for a chapter's newest read without visiting its older rows.
+    indexes: [
+      ['local_date'],
+      ['book_id', 'first_chapter', 'last_chapter', 'local_date', 'deleted_at', '_status'],
+    ],
   },
   readingPosition: {
     name: 'reading_positions',
