@@ -40,7 +40,7 @@ export function FilterChip({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: SPACING.xxs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
