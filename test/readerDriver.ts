@@ -4,7 +4,8 @@ import { ScrollView } from 'react-native';
 import { toVerseKey } from '@/domain/scripture';
 import { listReadingPositions } from '@/services/readingPositions';
 
-import { press } from './launchApp';
+import { launchApp, press } from './launchApp';
+import { createDevice } from './testDevice';
 
 const HEADING_HEIGHT = 120;
 const VIEWPORT_HEIGHT = 700;
@@ -17,6 +18,12 @@ const getRowTop = (rowIndex) => HEADING_HEIGHT + rowIndex * geometry.rowHeight;
 const getContentHeight = () => getRowTop(geometry.rowCount) + geometry.viewportHeight;
 const getScrollView = () => screen.getByTestId('chapter-scroll');
 const createLayoutEvent = (height) => ({ nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
+
+export async function openPsalm23(options?) {
+  const device = await createDevice(options);
+  await launchApp(device, 'read/PSA/23');
+  return device;
+}
 
 export const findVerse = (number) => screen.findByRole('button', { name: new RegExp(`^${number} `) });
 

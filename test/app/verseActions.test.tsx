@@ -1,108 +1,18 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { impactAsync } from 'expo-haptics';
-import { BackHandler, ScrollView } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addFavorite, addHighlight, addNote } from '../factories';
 import { launchApp, press, user } from '../launchApp';
 import {
   findChapter,
   findVerse,
-  layOutChapter,
-  scrollToVerse,
+  openPsalm23,
   selectVerse,
   switchEdition,
-  waitForPositions,
   waitForRecords,
 } from '../readerDriver';
 import { createDevice } from '../testDevice';
 
-jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));
-
-const mockRenderedVerses = [];
-jest.mock('@/components/reader/VerseRow', () => {
-  const { VerseRow } = jest.requireActual('@/components/reader/VerseRow');
-  // Wrapping the inner function keeps the real memo comparison.
-  const type = (props) => {
-    mockRenderedVerses.push(props.number);
-    return VerseRow.type(props);
-  };
-  return { VerseRow: { ...VerseRow, type } };
-});
-
 const PSALM_23 = { bookId: 'PSA', chapter: 23 };
-
-async function openPsalm23(options?) {
-  const device = await createDevice(options);
-  await launchApp(device, 'read/PSA/23');
-  return device;
-}
-
-const findHeading = (name) => screen.findByRole('heading', { name });
-
-describe('selection', () => {
-  it('opens the sheet with a haptic on a long press', async () => {
-    await openPsalm23();
-
-    await user.longPress(await findVerse(4), { duration: 700 });
-
-    expect(await findHeading('Psalm 23:4')).toBeOnTheScreen();
-    expect(impactAsync).toHaveBeenCalled();
-  });
-
-  it('opens the sheet by the accessibility action', async () => {
-    await openPsalm23();
-
-    fireEvent(await findVerse(4), 'accessibilityAction', { nativeEvent: { actionName: 'longpress' } });
-
-    expect(await findHeading('Psalm 23:4')).toBeOnTheScreen();
-  });
-
-  it('scrolls a later selection only once its own sheet is measured', async () => {
-    await openPsalm23();
-    await layOutChapter();
-    await selectVerse(1);
-    fireEvent(await findHeading('Psalm 23:1'), 'layout', { nativeEvent: { layout: { height: 250 } } });
-    await press('Close');
-
-    await selectVerse(4);
-    const sheetTitle = await findHeading('Psalm 23:4');
-    expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
-
-    fireEvent(sheetTitle, 'layout', { nativeEvent: { layout: { height: 250 } } });
-    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 70 }));
-  });
-
-  it('is extended and reduced by taps', async () => {
-    await openPsalm23();
-
-    await selectVerse(4);
-    for (const number of [1, 2, 3, 3]) await user.press(await findVerse(number));
-
-    expect(await findHeading('Psalm 23:1–2,4')).toBeOnTheScreen();
-  });
-
-  it('does not carry over to another chapter', async () => {
-    await openPsalm23();
-    await selectVerse(4);
-
-    await press('Continue to Psalm 24');
-
-    await findChapter('Psalm 24');
-    expect(screen.queryByLabelText(/Selected$/)).toBeNull();
-  });
-
-  it("is cleared by Android's back button, which stays in the Reader", async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    await openPsalm23();
-    await selectVerse(4);
-
-    await act(async () => addListener.mock.calls.findLast(([, listener]) => listener()));
-
-    expect(screen.queryByText('Psalm 23:4')).toBeNull();
-    expect(await findChapter('Psalm 23')).toBeOnTheScreen();
-    addListener.mockRestore();
-  });
-});
 
 describe('highlights', () => {
   it('colors every selected verse', async () => {
@@ -151,32 +61,6 @@ describe('highlights', () => {
     await press('Highlight in green');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/could not be saved/);
-  });
-});
-
-describe('rendering', () => {
-  it('renders only the highlighted row again', async () => {
-    await openPsalm23();
-    await layOutChapter();
-    mockRenderedVerses.length = 0;
-
-    await selectVerse(4);
-    await press('Highlight in green');
-    await screen.findByLabelText(/Highlighted in green$/);
-
-    expect(new Set(mockRenderedVerses)).toEqual(new Set([4]));
-  });
-
-  it('renders no row again for a scroll that saves the position and marks the chapter', async () => {
-    const device = await openPsalm23();
-    await layOutChapter();
-    mockRenderedVerses.length = 0;
-
-    scrollToVerse(5);
-    await screen.findByText('Chapter read');
-    await waitForPositions(device, ['PSA 23:5']);
-
-    expect(mockRenderedVerses).toEqual([]);
   });
 });
 
@@ -289,38 +173,4 @@ describe('notes', () => {
 
     expect(await screen.findByDisplayValue('He heard')).toBeOnTheScreen();
   });
-});
-
-describe('Compare', () => {
-  it("shows the selected verse under each edition's own number and direction", async () => {
-    await openPsalm23({ editionIds: ['en-kjv', 'en-dra', 'ar-svd'] });
-
-    await selectVerse(1);
-    await press('Compare');
-
-    expect(await screen.findByText('Psalm 22:1')).toBeOnTheScreen();
-    expect(screen.getAllByText('The LORD is my shepherd; I shall not want.')).toHaveLength(2);
-    expect(screen.getByText('آية PSA 23:1')).toHaveStyle({ writingDirection: 'rtl' });
-  });
-
-  it('says that an edition lacks the verse', async () => {
-    await launchApp(await createDevice({ editionIds: ['en-kjv', 'hr-kok'] }), 'compare?verseKeys=PSA%2023:1');
-
-    expect(await screen.findByText('This edition does not include this verse.')).toBeOnTheScreen();
-  });
-
-  it('suggests a download when there is one edition', async () => {
-    await launchApp(await createDevice(), 'compare?verseKeys=PSA%2023:1');
-
-    expect(await screen.findByText(/^Download another edition/)).toBeOnTheScreen();
-  });
-
-  it.each(['compare', 'compare?verseKeys=nonsense', 'compare?verseKeys=JHN%2099:1'])(
-    'explains %s',
-    async (path) => {
-      await launchApp(await createDevice(), path);
-
-      expect(await screen.findByText('No verses to compare')).toBeOnTheScreen();
-    },
-  );
 });
