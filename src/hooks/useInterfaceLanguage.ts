@@ -27,9 +27,5 @@ export function useInterfaceLanguage(): Language | null {
     }, displayLaunchLanguage);
   }, [services, launchLanguage]);
 
-  useEffect(() => {
-    layoutDirection.setForNextLaunch(getLanguageDirection(uiLanguage));
-  }, [layoutDirection, uiLanguage]);
-
   return displayedLanguage;
 }

@@ -85,6 +85,7 @@ export interface Sharing {
 export interface LayoutDirection {
   /** The direction that this launch is laid out in. */
   current: Direction;
+  /** Call `reloadApp` after a change: Android also applies it to the running app, at its next layout pass. */
   setForNextLaunch(direction: Direction): void;
   reloadApp(): Promise<void>;
 }

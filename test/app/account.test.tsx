@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { deleteAccount, signOut } from '@/services/auth/signOut';
-import { updateSettings } from '@/services/settings';
+import { getSettings, updateSettings } from '@/services/settings';
 
 import { addNote, addReflection } from '../factories';
 import { launchApp, press, user } from '../launchApp';
@@ -358,8 +358,8 @@ describe('a signed-in device', () => {
 
       await deliverFromTablet();
 
-      await waitFor(() => expect(device.nextDirection).toBe('rtl'));
-      expect(device.reloadCount).toBe(0);
+      await waitFor(async () => expect((await getSettings(device.services)).uiLanguage).toBe('ar'));
+      expect(device).toMatchObject({ reloadCount: 0, nextDirection: 'ltr' });
       expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('Still typing');
     });
   });

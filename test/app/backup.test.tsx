@@ -6,7 +6,7 @@ import { createBackupFile } from '@/services/backup/createBackup';
 import { createPickedFile, FROZEN_BACKUP, listAllStored, SPECIAL_TEXT } from '../backups';
 import { addNote, addReflection, deleteRecord } from '../factories';
 import { createEditionServer } from '../fakeEditionServer';
-import { launchApp, press } from '../launchApp';
+import { launchApp, press, relaunchApp } from '../launchApp';
 import { createDevice } from '../testDevice';
 
 async function chooseFile(device, file) {
@@ -165,9 +165,10 @@ describe('on a new phone', () => {
     const device = await chooseOldPhoneFile({ uiLanguage: 'ar' });
 
     await confirmRestore();
+    expect(device).toMatchObject({ reloadCount: 0, nextDirection: 'ltr' });
 
-    await waitFor(() => expect(device.nextDirection).toBe('rtl'));
-    expect(device.reloadCount).toBe(0);
+    await relaunchApp(device);
+    expect(device).toMatchObject({ reloadCount: 1, nextDirection: 'rtl' });
   });
 
   it('keeps the phone’s settings when the reader switches the offer off', async () => {
