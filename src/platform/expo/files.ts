@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileStorage } from '@/platform/PlatformServices';
 
@@ -25,7 +25,13 @@ export const files: FileStorage = {
   async append(name, bytes) {
     const file = getFile(name);
     if (!file.exists) file.create({ intermediates: true });
-    file.write(bytes, { append: true });
+    // With a full disk on iOS, File.write's append mode raises an Objective-C exception that ends the process.
+    const handle = file.open(FileMode.Append);
+    try {
+      handle.writeBytes(bytes);
+    } finally {
+      handle.close();
+    }
   },
 
   read: (name) => getFile(name).bytes(),
