@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { AppState, Platform, Share } from 'react-native';
 
 import type { SharedFile, Sharing } from '@/platform/PlatformServices';
 
@@ -11,6 +11,15 @@ const UNIFORM_TYPE_IDENTIFIERS: Record<SharedFile['mimeType'], string> = {
   'application/json': 'public.json',
 };
 
+function waitForAppStateChange(): Promise<void> {
+  return new Promise((resolve) => {
+    const subscription = AppState.addEventListener('change', () => {
+      subscription.remove();
+      resolve();
+    });
+  });
+}
+
 export const sharing: Sharing = {
   async copyText(text) {
     await setStringAsync(text);
@@ -18,6 +27,8 @@ export const sharing: Sharing = {
 
   async shareText(text) {
     await Share.share({ message: text });
+    // Android resolves before its sheet opens, so the app lock would take the sheet for leaving the app.
+    if (Platform.OS === 'android') await waitForAppStateChange();
   },
 
   async shareFile({ name, mimeType, content }) {
