@@ -100,6 +100,8 @@ export default function createConfig(): ExpoConfig {
       ['expo-notifications', { icon: './assets/notification-icon.png', color: '#007474' }],
       // The plugin's backup rules include only shared preferences, which would omit the journal's database.
       ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: FACE_ID_DESCRIPTIONS.en }],
+      // The splash screen and the recovery screen's header are dark, and precede the app's StatusBar component.
+      ['expo-status-bar', { style: 'light' }],
       [
         'expo-splash-screen',
         {
