@@ -38,6 +38,7 @@ export class TestDevice {
   server = { fetch: refuseConnection, createWebSocket: refuseConnection };
   apiUrl = 'http://127.0.0.1';
   nextDirection = 'ltr';
+  colorScheme = null;
   reloadCount = 0;
   /** Set by `launchApp`. */
   onReload = () => undefined;
@@ -88,6 +89,7 @@ export class TestDevice {
       getLanguageTags: () => this.languageTags,
       getFirstWeekday: () => null,
       computeSha256: async (bytes) => computeSha256(bytes),
+      setColorScheme: (scheme) => (this.colorScheme = scheme),
       clock: { now: () => this.time },
       deviceAuthentication: this.deviceAuthentication,
       files: this.files,

@@ -43,6 +43,8 @@ export const browserServices: PlatformServices = {
   getLanguageTags: () => [...navigator.languages],
   getFirstWeekday: () => null,
   computeSha256,
+  // The preview shows no system dialog that follows a color scheme.
+  setColorScheme: () => undefined,
   clock: { now: () => Date.now() },
   deviceAuthentication: new FakeDeviceAuthentication(({ message }) => window.confirm(message)),
   files: createFileStorage({ keys: () => keys<string>(), get, set, delete: del }),

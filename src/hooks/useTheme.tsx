@@ -4,6 +4,9 @@ import { createContext, useContext, useEffect, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { THEME_COLORS, type ThemeColors, type ThemeName } from '@/constants/colors';
+import type { ColorScheme } from '@/platform/PlatformServices';
+
+import { useServices } from './useServices';
 
 export type ThemePreference = 'system' | ThemeName;
 
@@ -19,6 +22,13 @@ const THEMES: Record<ThemeName, Theme> = {
   sepia: { name: 'sepia', isDark: false, colors: THEME_COLORS.sepia },
 };
 
+const COLOR_SCHEMES: Record<ThemePreference, ColorScheme> = {
+  system: 'unspecified',
+  light: 'light',
+  dark: 'dark',
+  sepia: 'light',
+};
+
 // The default lets the recovery screen render when the provider itself has failed.
 const ThemeContext = createContext(THEMES.light);
 
@@ -29,8 +39,13 @@ export function ThemeProvider({
   preference: ThemePreference;
   children: ReactNode;
 }): ReactNode {
+  const { platform } = useServices();
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = THEMES[preference === 'system' ? systemThemeName : preference];
+
+  useEffect(() => {
+    platform.setColorScheme(COLOR_SCHEMES[preference]);
+  }, [platform, preference]);
 
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.background);

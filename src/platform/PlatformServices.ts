@@ -122,6 +122,9 @@ export interface TimePickerProps {
   onChange: (time: string) => void;
 }
 
+/** `unspecified` follows the device's setting. */
+export type ColorScheme = 'light' | 'dark' | 'unspecified';
+
 /** Everything that differs outside a phone. Each entry point passes in its own implementation. */
 export interface PlatformServices {
   /** The server's origin, without a trailing slash. */
@@ -134,6 +137,8 @@ export interface PlatformServices {
   getFirstWeekday(): number | null;
   /** Returns the digest in lowercase hexadecimal. */
   computeSha256(bytes: Uint8Array<ArrayBuffer>): Promise<string>;
+  /** Applies to what the system draws for the app, such as dialogs, and to the result of `useColorScheme`. */
+  setColorScheme(scheme: ColorScheme): void;
   clock: Clock;
   deviceAuthentication: DeviceAuthentication;
   files: FileStorage;

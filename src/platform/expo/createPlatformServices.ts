@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { getCalendars, getLocales } from 'expo-localization';
+import { Appearance } from 'react-native';
 
 import type { PlatformServices } from '@/platform/PlatformServices';
 
@@ -31,6 +32,7 @@ export function createPlatformServices(): PlatformServices {
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
     getFirstWeekday,
     computeSha256,
+    setColorScheme: Appearance.setColorScheme,
     clock: createClock(),
     deviceAuthentication,
     files,
