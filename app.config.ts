@@ -92,6 +92,7 @@ export default function createConfig(): ExpoConfig {
       // Mods run in reverse order of this list, so this entry must precede expo-notifications.
       './plugins/withoutPushEntitlement.ts',
       './plugins/withVerseWidgetReceiver.ts',
+      './plugins/withKnownRegions.ts',
       '@bacons/apple-targets',
       '@react-native-community/datetimepicker',
       ['expo-local-authentication', { faceIDPermission: FACE_ID_DESCRIPTIONS.en }],

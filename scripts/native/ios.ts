@@ -67,6 +67,10 @@ export function checkIosResources(project: Project): void {
     'Undefined iOS colors',
   );
 
+  const xcodeProject = project.readFile(`${APP_DIRECTORY}.xcodeproj/project.pbxproj`);
+  const [knownRegions = ''] = findMatches(xcodeProject, /knownRegions = \((.*?)\)/gs);
+  assertSubset(LANGUAGES, findMatches(knownRegions, /(\w+)/g), 'Languages that knownRegions lacks');
+
   for (const language of LANGUAGES) {
     const widgetStrings = project.readFile(`${TARGET_DIRECTORY}/${language}.lproj/Localizable.strings`);
     assertSameMembers(
