@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/design';
+import { useInputColors } from '@/hooks/useInputColors';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
-import { createStyleHook, useTheme } from '@/hooks/useTheme';
+import { createStyleHook } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -22,7 +23,7 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
 export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const inputColors = useInputColors();
   const { fontFamily, fontSize } = useInterfaceFont('body');
   const direction = detectTextDirection(props.value, useLayoutDirection());
   return (
@@ -32,9 +33,7 @@ export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.primary}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
+        {...inputColors}
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}

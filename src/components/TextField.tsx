@@ -3,8 +3,9 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { BORDER_WIDTH, RADIUS, SIZE, SPACING } from '@/constants/design';
 import type { Direction } from '@/domain/language';
+import { useInputColors } from '@/hooks/useInputColors';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
-import { createStyleHook, useTheme } from '@/hooks/useTheme';
+import { createStyleHook } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { getInputAlignmentStyle, useInterfaceFont } from './textStyles';
@@ -30,7 +31,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const inputColors = useInputColors();
   const layoutDirection = useLayoutDirection();
   // A lineHeight shifts the text of a single-line input off center on iOS.
   const { fontFamily, fontSize } = useInterfaceFont('body');
@@ -41,9 +42,7 @@ export function TextField({
       <TextInput
         aria-label={label}
         accessibilityHint={error ?? hint}
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.primary}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
+        {...inputColors}
         {...props}
         onFocus={(event) => {
           setIsFocused(true);

@@ -8,8 +8,9 @@ import { BORDER_WIDTH, scaleSize, SPACING } from '@/constants/design';
 import { findTextProblem } from '@/domain/text';
 import { useIsAppLocked } from '@/hooks/useAppLock';
 import type { DraftEditor } from '@/hooks/useDraftEditor';
+import { useInputColors } from '@/hooks/useInputColors';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
-import { createStyleHook, useTheme } from '@/hooks/useTheme';
+import { createStyleHook } from '@/hooks/useTheme';
 
 import { Button } from '../Button';
 import { ConfirmSheet } from '../ConfirmSheet';
@@ -41,7 +42,7 @@ interface TextEditorProps {
 export function TextEditor(props: TextEditorProps): ReactNode {
   const { editor, title, fieldLabel, placeholder, shouldAutoFocus = true, headerActions, prompt } = props;
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
+  const inputColors = useInputColors();
   const styles = useStyles();
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
@@ -107,9 +108,7 @@ export function TextEditor(props: TextEditorProps): ReactNode {
           value={editor.text}
           onChangeText={editor.changeText}
           placeholder={placeholder}
-          placeholderTextColor={colors.textMuted}
-          cursorColor={colors.primary}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
+          {...inputColors}
           // A link can open the editor below the lock screen, where a keyboard would reveal or erase its text.
           autoFocus={shouldAutoFocus && !isAppLocked}
           multiline
