@@ -29,15 +29,19 @@ export interface MilestoneInputs extends Streaks {
   outline: Outline;
 }
 
+/** Returns the days or chapters that the milestone takes in total. */
+export function getMilestoneTarget(milestoneId: MilestoneId, outline: Outline): number {
+  if (milestoneId === 'bible_complete') return outline.chapters.length;
+  return milestoneId === 'chapters_100' ? CHAPTER_TARGET : STREAK_TARGETS[milestoneId];
+}
+
 /** Returns the days or chapters still needed, or null when the edition cannot reach the milestone. */
 export function countRemaining(
   milestoneId: MilestoneId,
   { currentStreak, bestStreak, readChapterCount, outline }: MilestoneInputs,
 ): number | null {
-  if (milestoneId === 'bible_complete') {
-    return hasBothTestaments(outline) ? outline.chapters.length - readChapterCount : null;
-  }
-  if (milestoneId === 'chapters_100') return Math.max(0, CHAPTER_TARGET - readChapterCount);
-  const target = STREAK_TARGETS[milestoneId];
+  const target = getMilestoneTarget(milestoneId, outline);
+  if (milestoneId === 'bible_complete') return hasBothTestaments(outline) ? target - readChapterCount : null;
+  if (milestoneId === 'chapters_100') return Math.max(0, target - readChapterCount);
   return bestStreak >= target ? 0 : target - currentStreak;
 }

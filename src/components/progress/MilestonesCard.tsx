@@ -2,18 +2,25 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { BORDER_WIDTH, RADIUS, scaleSize, SIZE, SPACING } from '@/constants/design';
-import { CHAPTER_TARGET, countRemaining, type MilestoneInputs, STREAK_TARGETS } from '@/domain/milestones';
+import { BORDER_WIDTH, RADIUS, SIZE, SPACING } from '@/constants/design';
+import {
+  CHAPTER_TARGET,
+  countRemaining,
+  getMilestoneTarget,
+  type MilestoneInputs,
+  STREAK_TARGETS,
+} from '@/domain/milestones';
 import { type Milestone, MILESTONE_IDS, type MilestoneId } from '@/domain/records';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createStyleHook } from '@/hooks/useTheme';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { ProgressCard } from './ProgressCard';
+import { ProgressBar } from '../ProgressBar';
+import { CaptionedLine, ProgressCard } from './ProgressCard';
 
-/** Gives three columns on a phone, where a fifth of the width splits long words, and five on a tablet. */
-const MIN_COLUMN_WIDTH = scaleSize(92);
+/** In a narrower window, at the default text size, five columns would split long words and dates. */
+const MIN_COLUMNS_WIDTH = 600;
 
 function Medal({ milestoneId, isReached }: { milestoneId: MilestoneId; isReached: boolean }): ReactNode {
   const { formatNumber } = useFormatters();
@@ -35,14 +42,15 @@ function Medal({ milestoneId, isReached }: { milestoneId: MilestoneId; isReached
 interface MilestoneItemProps {
   milestoneId: MilestoneId;
   achievedAt: number | undefined;
-  remainingCount: number | null;
+  inputs: MilestoneInputs;
   isColumn: boolean;
 }
 
-function MilestoneItem({ milestoneId, achievedAt, remainingCount, isColumn }: MilestoneItemProps): ReactNode {
+function MilestoneItem({ milestoneId, achievedAt, inputs, isColumn }: MilestoneItemProps): ReactNode {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
   const styles = useStyles();
+  const remainingCount = countRemaining(milestoneId, inputs);
 
   function getName(): string {
     if (milestoneId === 'bible_complete') return t('bible.progress.milestones.wholeBible');
@@ -59,7 +67,15 @@ function MilestoneItem({ milestoneId, achievedAt, remainingCount, isColumn }: Mi
 
   const date = achievedAt === undefined ? undefined : formatTimestamp(achievedAt, 'dayMonthYear');
   const status = date ? t('bible.progress.milestones.reachedOn', { date }) : getDistance();
+  const isReached = date !== undefined || remainingCount === 0;
+  const target = getMilestoneTarget(milestoneId, inputs.outline);
+  const progress = 1 - (remainingCount ?? target) / target;
   const align = isColumn ? 'center' : undefined;
+  const name = (
+    <AppText variant="label" align={align} style={styles.name}>
+      {getName()}
+    </AppText>
+  );
   return (
     <View
       accessible
@@ -67,14 +83,19 @@ function MilestoneItem({ milestoneId, achievedAt, remainingCount, isColumn }: Mi
       aria-label={[getName(), status].join(', ')}
       style={isColumn ? styles.column : styles.row}
     >
-      <Medal milestoneId={milestoneId} isReached={date !== undefined || remainingCount === 0} />
+      <Medal milestoneId={milestoneId} isReached={isReached} />
       <View style={isColumn ? styles.columnText : styles.rowText}>
-        <AppText variant={isColumn ? 'caption' : 'label'} weight="medium" align={align}>
-          {getName()}
-        </AppText>
-        <AppText variant="caption" color={date ? 'accent' : 'textMuted'} align={align}>
-          {isColumn ? (date ?? status) : status}
-        </AppText>
+        {isColumn || isReached ? (
+          <View>
+            {name}
+            <AppText variant="caption" color={isReached ? 'accent' : 'textMuted'} align={align}>
+              {isColumn ? (date ?? status) : status}
+            </AppText>
+          </View>
+        ) : (
+          <CaptionedLine caption={status}>{name}</CaptionedLine>
+        )}
+        {!isReached && <ProgressBar progress={progress} />}
       </View>
     </View>
   );
@@ -84,12 +105,12 @@ interface MilestonesCardProps extends MilestoneInputs {
   milestones: readonly Milestone[];
 }
 
-/** A grid of medals, or rows on a narrow screen and with large text. */
+/** A row for each milestone on a phone, and a column for each on a tablet. */
 export function MilestonesCard({ milestones, ...inputs }: MilestonesCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const hasColumns = width / fontScale > SIZE.compactBreakpoint;
+  const hasColumns = width / fontScale >= MIN_COLUMNS_WIDTH;
   return (
     <ProgressCard title={t('bible.progress.milestones.title')}>
       <View role="list" style={hasColumns ? styles.columns : styles.rows}>
@@ -98,7 +119,7 @@ export function MilestonesCard({ milestones, ...inputs }: MilestonesCardProps): 
             key={milestoneId}
             milestoneId={milestoneId}
             achievedAt={milestones.find((milestone) => milestone.milestoneId === milestoneId)?.achievedAt}
-            remainingCount={countRemaining(milestoneId, inputs)}
+            inputs={inputs}
             isColumn={hasColumns}
           />
         ))}
@@ -108,25 +129,13 @@ export function MilestonesCard({ milestones, ...inputs }: MilestonesCardProps): 
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  columns: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.xs,
-    rowGap: SPACING.lg,
-    marginHorizontal: -SPACING.xs,
-  },
-  column: {
-    flexBasis: MIN_COLUMN_WIDTH,
-    flexGrow: 1,
-    maxWidth: '33%',
-    alignItems: 'center',
-    gap: SPACING.sm,
-  },
-  columnText: { alignSelf: 'stretch', gap: SPACING.xxs },
+  columns: { flexDirection: 'row', gap: SPACING.md },
+  column: { flex: 1, alignItems: 'center', gap: SPACING.sm },
+  columnText: { alignSelf: 'stretch', gap: SPACING.xs },
   rows: { gap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  rowText: { flex: 1 },
+  rowText: { flex: 1, gap: SPACING.xs },
+  name: { flexShrink: 1 },
   medal: {
     width: SIZE.tileLarge,
     height: SIZE.tileLarge,
