@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BORDER_WIDTH, DURATION, RADIUS, SIZE, SPACING } from '@/constants/design';
+import { BORDER_WIDTH, DURATION, MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/design';
 import { useSideInsetStyle } from '@/hooks/useSideInsetStyle';
 import { createStyleHook } from '@/hooks/useTheme';
 import type { ToastOptions } from '@/hooks/useToast';
@@ -19,7 +19,7 @@ const TOAST_TONES = {
   error: { icon: 'alert-circle', text: 'onError', accent: 'onError' },
 } as const;
 
-/** Rendered by ToastProvider, above the tab bar, the home bar and the keyboard. */
+/** Rendered by ToastProvider, above the tab bar, the home bar and the keyboard. A press dismisses it. */
 export function Toast({
   message,
   icon,
@@ -37,12 +37,18 @@ export function Toast({
       style={[styles.container, sideInsetStyle, { bottom: insets.bottom + SIZE.tabBar + SPACING.md }]}
     >
       <Animated.View entering={FadeInDown.duration(DURATION.medium)} style={[styles.toast, styles[tone]]}>
-        <Icon name={icon ?? defaultIcon} color={accent} />
-        <View style={styles.message}>
-          <AppText role="alert" variant="label" color={text}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.content}>
+          <Icon name={icon ?? defaultIcon} color={accent} />
+          <AppText
+            role="alert"
+            variant="label"
+            color={text}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.header}
+            style={styles.message}
+          >
             {message}
           </AppText>
-        </View>
+        </Pressable>
         {action && (
           <Touchable
             label={action.label}
@@ -53,7 +59,13 @@ export function Toast({
             }}
             style={styles.action}
           >
-            <AppText variant="label" weight="semibold" color={accent} align="center">
+            <AppText
+              variant="label"
+              weight="semibold"
+              color={accent}
+              align="center"
+              maxFontSizeMultiplier={MAX_FONT_SCALE.header}
+            >
               {action.label}
             </AppText>
           </Touchable>
@@ -88,6 +100,14 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.accentBorder,
   },
   error: { backgroundColor: colors.error },
-  message: { flex: 1, paddingVertical: SPACING.lg },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZE.button,
+    paddingVertical: SPACING.md,
+  },
+  message: { flex: 1 },
   action: { justifyContent: 'center', maxWidth: '40%' },
 }));

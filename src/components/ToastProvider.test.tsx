@@ -29,6 +29,14 @@ it('removes a toast after its duration', () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
+it('removes a toast on a press of its message', () => {
+  showToasts({ message: 'Saved' });
+
+  fireEvent.press(screen.getByRole('alert'));
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 it('keeps a toast with an action for longer', () => {
   showToasts({ message: 'Deleted', action: { label: 'Undo', onPress: jest.fn() } });
 
