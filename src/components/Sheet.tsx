@@ -21,10 +21,12 @@ const SUPPORTED_ORIENTATIONS: ModalProps['supportedOrientations'] = [
 
 export interface SheetProps extends SheetPanelProps {
   isVisible: boolean;
+  /** Leaves the screen undimmed, for controls whose effect shows on it. */
+  isBackdropClear?: boolean;
 }
 
 /** A modal bottom sheet. The close button, the scrim and Android's back button all call `onClose`. */
-export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactNode {
+export function Sheet({ isVisible, isBackdropClear = false, ...panelProps }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sideInsetStyle = useSideInsetStyle();
@@ -45,7 +47,12 @@ export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactNode {
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, sideInsetStyle, { paddingTop: insets.top + SPACING.xxl }]}
+        style={[
+          styles.backdrop,
+          !isBackdropClear && styles.scrim,
+          sideInsetStyle,
+          { paddingTop: insets.top + SPACING.xxl },
+        ]}
       >
         <Pressable
           aria-hidden
@@ -62,5 +69,6 @@ export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactNode {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  backdrop: { flex: 1, justifyContent: 'flex-end' },
+  scrim: { backgroundColor: colors.scrim },
 }));

@@ -114,6 +114,7 @@ export function ReaderScreen({ navigation, route }: StackScreenProps<'Reader'>):
       )}
       <Sheet
         isVisible={sheet?.type === 'appearance'}
+        isBackdropClear
         title={t('reader.appearance.title')}
         onClose={closeSheet}
       >
