@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import AxeBuilder from '@axe-core/playwright';
-import { expect, test } from '@playwright/test';
+import { expect, type Locator, test } from '@playwright/test';
 
 import { DEFAULT_EDITION_IDS } from '@/domain/language';
 import { createI18n } from '@/i18n/createI18n';
@@ -69,10 +69,11 @@ function getDemoUrl({ demo = 'year', extraEditionIds = [] }, { language, theme }
   return `/?${new URLSearchParams({ demo, language, theme, editions })}`;
 }
 
-async function captureScreen(page, variantName, name) {
+async function captureScreen(page, variantName, name, subject?: Locator) {
   await page.waitForTimeout(SETTLE_TIME_MS);
   const { fontScale } = VARIANTS[variantName];
   if (fontScale) await page.evaluate(scaleText, fontScale);
+  await subject?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`) });
   const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
   const findings = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
@@ -114,9 +115,10 @@ for (const [variantName, variant] of Object.entries(VARIANTS)) {
           await page.goto(scene.path);
           await waitForApp(page);
           await scene.prepare?.(page, t);
-          await captureScreen(page, variantName, scene.name);
+          await captureScreen(page, variantName, scene.name, scene.getSubject?.(page, t));
           if (scene.prepare) {
             loadedDemoUrl = undefined;
+            await page.evaluate(() => localStorage.removeItem('readFault'));
             await page.unrouteAll({ behavior: 'ignoreErrors' });
             await page.context().setOffline(false);
           }

@@ -1,4 +1,6 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+
+type Translate = (key: string, values?: object) => string;
 
 export interface Scene {
   name: string;
@@ -11,5 +13,7 @@ export interface Scene {
   /** Also captures the screen while the database is slow, and while it fails. */
   hasReadStates?: boolean;
   /** Brings the screen into its state. `t` translates a key. The next scene starts from clean data. */
-  prepare?: (page: Page, t: (key: string, values?: object) => string) => Promise<unknown>;
+  prepare?: (page: Page, t: Translate) => Promise<unknown>;
+  /** The element that the image must show. It is scrolled into view after the text is scaled. */
+  getSubject?: (page: Page, t: Translate) => Locator;
 }

@@ -32,12 +32,16 @@ function createScene(name, prepare, demo = 'empty') {
   return { name, path: '/sign-in', demo, prepare };
 }
 
+function createAlertScene(name, prepare) {
+  return { ...createScene(name, prepare), getSubject: (page) => page.getByRole('alert') };
+}
+
 export const SCENES: Scene[] = [
   { name: 'sign-in', path: '/sign-in', demo: 'empty' },
   { name: 'account-signed-out', path: '/settings/account', demo: 'empty' },
-  createScene('sign-in-invalid-email', (page, t) => submitEmail(page, t, 'reader@example')),
+  createAlertScene('sign-in-invalid-email', (page, t) => submitEmail(page, t, 'reader@example')),
   createScene('sign-in-offline', (page) => page.context().setOffline(true)),
-  createScene('sign-in-rate-limit', async (page, t) => {
+  createAlertScene('sign-in-rate-limit', async (page, t) => {
     await failRequests(page, '/auth/code', 429, { 'Retry-After': '1500' });
     await submitEmail(page, t, createEmail());
     await page.getByRole('alert').waitFor();
@@ -46,7 +50,7 @@ export const SCENES: Scene[] = [
     await submitEmail(page, t, createEmail());
     await page.getByLabel(t('account.code.label')).waitFor();
   }),
-  createScene('sign-in-wrong-code', async (page, t) => {
+  createAlertScene('sign-in-wrong-code', async (page, t) => {
     await failRequests(page, '/auth/session', 400);
     await signInUntil(page, t, 'account.errors.invalidCode');
   }),

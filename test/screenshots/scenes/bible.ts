@@ -40,30 +40,36 @@ function createNewTestamentScene(name, ...tabNameKeys): Scene {
 
 export const SCENES: Scene[] = [
   { name: 'books', path: '/bible', hasReadStates: true },
-  { name: 'book', path: '/book/PSA' },
+  { name: 'book', path: '/book/PSA', hasReadStates: true },
   { name: 'book-finished', path: '/book/RUT' },
   { name: 'book-missing', path: '/book/TOB' },
   { name: 'book-unknown', path: '/book/XYZ' },
-  { name: 'themes', path: '/bible?segment=themes' },
-  { name: 'theme', path: '/theme/hope' },
-  { name: 'plans', path: '/bible?segment=plans' },
-  { name: 'plan-preview', path: '/plan/bible_year' },
+  { name: 'themes', path: '/bible?segment=themes', hasReadStates: true },
+  { name: 'theme', path: '/theme/hope', hasReadStates: true },
+  { name: 'theme-unknown', path: '/theme/xyz' },
+  { name: 'plans', path: '/bible?segment=plans', hasReadStates: true },
+  { name: 'plan-preview', path: '/plan/bible_year', hasReadStates: true },
+  { name: 'plan-unknown', path: '/plan/xyz' },
   { name: 'progress', path: '/progress', hasReadStates: true },
   {
     name: 'progress-sections',
     path: '/progress',
-    prepare: (page, t) => findButton(page, t('bible.progress.byBook')).scrollIntoViewIfNeeded(),
+    getSubject: (page, t) => findButton(page, t('bible.progress.byBook')),
+  },
+  {
+    name: 'progress-chart',
+    path: '/progress',
+    getSubject: (page, t) => page.getByText(t('bible.progress.chart.title')),
   },
   {
     name: 'progress-milestones',
     path: '/progress',
-    prepare: (page) => page.getByRole('listitem').last().scrollIntoViewIfNeeded(),
+    getSubject: (page) => page.getByRole('listitem').nth(2),
   },
   {
     name: 'book-next-chapter',
     path: '/book/PSA',
-    prepare: (page, t) =>
-      findButton(page, t('bible.book.chapter', { chapter: 120 })).scrollIntoViewIfNeeded(),
+    getSubject: (page, t) => findButton(page, t('bible.book.chapter', { chapter: 120 })),
   },
   { name: 'plan-behind', path: '/plan/psalms_proverbs_60', prepare: startPlanTenDaysAgo },
   { name: 'progress-empty', path: '/progress', demo: 'empty' },
@@ -97,8 +103,8 @@ export const SCENES: Scene[] = [
       await startPlan(page, t);
       await findButton(page, t('common.back')).click();
       await openTab(page, t, 'app.tabs.today');
-      await findButton(page, t('bible.plans.names.gospels_30')).scrollIntoViewIfNeeded();
     },
+    getSubject: (page, t) => findButton(page, t('bible.plans.names.gospels_30')),
   },
   createNewTestamentScene('books-new-testament', 'app.tabs.bible'),
   createNewTestamentScene('plans-new-testament', 'app.tabs.bible', 'bible.segments.plans'),

@@ -31,16 +31,12 @@ function editBackup(buffer) {
 
 const getSwitch = (page, title) => page.getByRole('switch', { name: title });
 
-async function enableReminder(page, t) {
-  await getSwitch(page, t('device.reminder.title')).click();
-  await getSwitch(page, t('device.reminder.title')).evaluate((row) =>
-    row.scrollIntoView({ block: 'center' }),
-  );
-}
+const getReminderSwitch = (page, t) => getSwitch(page, t('device.reminder.title'));
+const enableReminder = (page, t) => getReminderSwitch(page, t).click();
 
 export const SCENES: Scene[] = [
   { name: 'about', path: '/settings/about' },
-  { name: 'backup', path: BACKUP_PATH },
+  { name: 'backup', path: BACKUP_PATH, hasReadStates: true },
   {
     name: 'about-licenses',
     path: '/settings/about',
@@ -49,10 +45,8 @@ export const SCENES: Scene[] = [
   {
     name: 'backup-invalid',
     path: BACKUP_PATH,
-    async prepare(page, t) {
-      await chooseFile(page, t, FROZEN_BACKUP.subarray(0, 500));
-      await page.getByRole('alert').scrollIntoViewIfNeeded();
-    },
+    prepare: (page, t) => chooseFile(page, t, FROZEN_BACKUP.subarray(0, 500)),
+    getSubject: (page) => page.getByRole('alert'),
   },
   {
     name: 'restore-preview',
@@ -89,8 +83,15 @@ export const SCENES: Scene[] = [
       await chooseFile(page, t, FROZEN_BACKUP);
       await getSwitch(page, t('device.restore.undelete', { count: 2 })).click();
     },
+    getSubject: (page) => page.getByRole('switch').last(),
   },
-  { name: 'reminder-on', path: '/settings', demo: 'empty', prepare: enableReminder },
+  {
+    name: 'reminder-on',
+    path: '/settings',
+    demo: 'empty',
+    prepare: enableReminder,
+    getSubject: getReminderSwitch,
+  },
   {
     name: 'reminder-denied',
     path: '/settings',
@@ -100,6 +101,7 @@ export const SCENES: Scene[] = [
       await page.reload();
       await enableReminder(page, t);
     },
+    getSubject: (page, t) => page.getByText(t('device.reminder.permissionMissing')),
   },
   {
     name: 'app-locked',
@@ -121,7 +123,7 @@ export const SCENES: Scene[] = [
     async prepare(page) {
       await page.waitForFunction(() => localStorage.getItem('widgetSnapshot'));
       await page.goto('/preview');
-      await page.getByTitle('Widget, dark').scrollIntoViewIfNeeded();
     },
+    getSubject: (page) => page.getByTitle('Widget, dark'),
   },
 ];

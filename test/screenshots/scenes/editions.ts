@@ -4,6 +4,7 @@ const PACK_ROUTE = '**/editions/*/pack';
 const CATALOG_ROUTE = /:\d+\/editions$/;
 const DELIVERED_CHUNK_COUNT = 2;
 
+const getChosenEdition = (page) => page.getByRole('radio', { checked: true });
 const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
 
 /** Lets the first chunks of a pack through, then leaves each request unanswered. */
@@ -33,12 +34,13 @@ const settings = {
 } satisfies Partial<Scene>;
 const picker = { path: '/settings/editions', demo: 'empty' } as const;
 
-function scrollTo(page, name) {
-  return page.getByRole('button', { name }).last().scrollIntoViewIfNeeded();
-}
-
 export const SCENES: Scene[] = [
   { ...onboarding, name: 'onboarding' },
+  {
+    ...onboarding,
+    name: 'onboarding-choices',
+    getSubject: (page, t) => page.getByRole('button', { name: t('editions.goal.title') }),
+  },
   {
     ...onboarding,
     name: 'onboarding-language',
@@ -62,6 +64,7 @@ export const SCENES: Scene[] = [
       await pressButton(page, t('editions.onboarding.continue'));
       await page.getByRole('progressbar').waitFor();
     },
+    getSubject: (page) => page.getByRole('progressbar'),
   },
   {
     ...onboarding,
@@ -74,7 +77,16 @@ export const SCENES: Scene[] = [
   },
   { ...onboarding, name: 'onboarding-offline', prepare: (page) => page.context().setOffline(true) },
   { ...settings, name: 'settings' },
-  { ...settings, name: 'settings-end', prepare: (page, t) => scrollTo(page, t('editions.settings.about')) },
+  {
+    ...settings,
+    name: 'settings-appearance',
+    getSubject: (page, t) => page.getByRole('radiogroup', { name: t('reader.appearance.theme') }),
+  },
+  {
+    ...settings,
+    name: 'settings-end',
+    getSubject: (page, t) => page.getByRole('button', { name: t('editions.settings.about') }).last(),
+  },
   {
     ...settings,
     name: 'settings-delete-edition',
@@ -89,6 +101,7 @@ export const SCENES: Scene[] = [
       await stallDownloads(page);
       await chooseUninstalledEdition(page);
     },
+    getSubject: getChosenEdition,
   },
   {
     ...picker,
@@ -98,6 +111,7 @@ export const SCENES: Scene[] = [
       await page.context().setOffline(true);
       await chooseUninstalledEdition(page);
     },
+    getSubject: getChosenEdition,
   },
   { ...picker, name: 'editions-licenses', prepare: (page, t) => pressButton(page, t('editions.licenses')) },
   {

@@ -8,6 +8,8 @@ const ANSWER =
   'The need to have next month already solved. I rehearse it on every walk home. Tonight I will write it down once and leave it.';
 
 const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
+const getOtherVersionLabel = (page, t) =>
+  page.getByText(t('journal.versions.title')).filter({ visible: true });
 const write = (page, text = ANSWER) => page.getByRole('textbox').fill(text);
 
 async function answer(page, t) {
@@ -36,11 +38,16 @@ async function openWithOtherVersion(page, t, path) {
   await openAfterFlush(page, '/settings/recently-deleted');
   await page.getByText(t('journal.deleted.restore'), { exact: true }).click();
   await openAfterFlush(page, path);
-  await page.getByText(t('journal.versions.title')).filter({ visible: true }).waitFor();
+  await getOtherVersionLabel(page, t).waitFor();
 }
 
 export const SCENES: Scene[] = [
   { name: 'today', path: '/today', hasReadStates: true },
+  {
+    name: 'today-counters',
+    path: '/today',
+    getSubject: (page, t) => page.getByText(t('journal.today.continueReading')),
+  },
   { name: 'journal', path: '/journal', hasReadStates: true },
   { name: 'journal-calendar', path: '/journal/calendar', hasReadStates: true },
   { name: 'reflection', path: `/reflection/${YESTERDAY}`, hasReadStates: true },
@@ -48,14 +55,20 @@ export const SCENES: Scene[] = [
   { name: 'reflect-empty', path: `/reflect/${TODAY}`, hasReadStates: true },
   { name: 'note-chapter', path: '/note/PSA/23' },
   { name: 'note-missing', path: '/note/PSA/999' },
-  { name: 'note-verse', path: '/note/JHN/3?verse=16' },
+  { name: 'note-verse', path: '/note/JHN/3?verse=16', hasReadStates: true },
   { name: 'recently-deleted-empty', path: '/settings/recently-deleted', hasReadStates: true },
-  { name: 'today-answered', path: `/reflect/${TODAY}`, prepare: answer },
+  {
+    name: 'today-answered',
+    path: `/reflect/${TODAY}`,
+    prepare: answer,
+    getSubject: (page, t) => page.getByRole('button', { name: t('common.edit') }),
+  },
   {
     name: 'reflection-delete',
     path: `/reflection/${YESTERDAY}`,
     prepare: (page, t) => press(page, t('journal.reflection.delete')),
   },
+  { name: 'reflection-deleted', path: `/reflection/${YESTERDAY}`, prepare: deleteReflection },
   {
     name: 'recently-deleted',
     path: `/reflection/${YESTERDAY}`,
@@ -67,8 +80,19 @@ export const SCENES: Scene[] = [
   },
   { name: 'today-empty', path: '/today', demo: 'empty' },
   { name: 'journal-empty', path: '/journal', demo: 'empty' },
-  { name: 'journal-calendar-empty', path: '/journal/calendar', demo: 'empty' },
-  { name: 'reflect', path: `/reflect/${TODAY}`, demo: 'empty', prepare: (page) => write(page) },
+  {
+    name: 'journal-calendar-empty',
+    path: '/journal/calendar',
+    demo: 'empty',
+    getSubject: (page, t) => page.getByText(t('journal.calendar.empty')),
+  },
+  {
+    name: 'reflect',
+    path: `/reflect/${TODAY}`,
+    demo: 'empty',
+    prepare: (page) => write(page),
+    getSubject: (page) => page.getByRole('textbox'),
+  },
   {
     name: 'reflect-too-long',
     path: `/reflect/${TODAY}`,
@@ -86,18 +110,21 @@ export const SCENES: Scene[] = [
       await write(page);
       await press(page, t('common.close'));
     },
+    getSubject: (page, t) => page.getByText(t('journal.today.unfinished.note')),
   },
   {
     name: 'reflection-other-version',
     path: `/reflect/${TODAY}`,
     demo: 'empty',
     prepare: (page, t) => openWithOtherVersion(page, t, `/reflection/${TODAY}`),
+    getSubject: getOtherVersionLabel,
   },
   {
     name: 'today-other-version',
     path: `/reflect/${TODAY}`,
     demo: 'empty',
     prepare: (page, t) => openWithOtherVersion(page, t, '/today'),
+    getSubject: getOtherVersionLabel,
   },
   {
     name: 'celebration',

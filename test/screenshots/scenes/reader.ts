@@ -76,6 +76,7 @@ export const SCENES: Scene[] = [
     path: '/read/PSA/23',
     demo: 'empty',
     prepare: (page) => getVerse(page, 6).evaluate((row) => row.scrollIntoView()),
+    getSubject: (page, t) => page.getByText(t('reader.end.writeNote')),
   },
   {
     name: 'reader-chapter-note',

@@ -12,6 +12,21 @@ async function typeSearch(page, searchName) {
 }
 
 const typeText = (text) => (page) => page.getByRole('searchbox').fill(text);
+
+/** Searches while the database is slow (`loading`) or fails (`error`). */
+function createFaultScene(name, path, fault): Scene {
+  return {
+    name: `${name}-${fault}`,
+    path,
+    demo: 'empty',
+    async prepare(page) {
+      await page.evaluate((value) => localStorage.setItem('readFault', value), fault);
+      await page.reload();
+      await typeSearch(page, 'words');
+    },
+  };
+}
+
 const LIBRARY_SEGMENTS = ['favorites', 'highlights', 'notes', 'activity'];
 
 export const SCENES: Scene[] = [
@@ -23,7 +38,7 @@ export const SCENES: Scene[] = [
   ...LIBRARY_SEGMENTS.map((segment) => ({
     name: `library-${segment}`,
     path: `/library?segment=${segment}`,
-    hasReadStates: segment === 'favorites',
+    hasReadStates: true,
   })),
   {
     name: 'library-highlights-filtered-empty',
@@ -34,6 +49,16 @@ export const SCENES: Scene[] = [
   { name: 'search-introduction', path: '/search' },
   { name: 'journal-search-introduction', path: '/journal/search' },
   { name: 'journal-search-results', path: '/journal/search', prepare: (page) => typeSearch(page, 'writing') },
+  {
+    name: 'journal-search-no-results',
+    path: '/journal/search',
+    demo: 'empty',
+    prepare: typeText('xylophone'),
+  },
+  ...['loading', 'error'].flatMap((fault) => [
+    createFaultScene('search', '/search', fault),
+    createFaultScene('journal-search', '/journal/search', fault),
+  ]),
   { name: 'search-results', path: '/search', demo: 'empty', prepare: (page) => typeSearch(page, 'words') },
   {
     name: 'search-reference',
@@ -48,7 +73,8 @@ export const SCENES: Scene[] = [
     name: 'search-book-filter',
     path: '/search',
     demo: 'empty',
-    prepare: (page, t) => page.getByRole('radio', { name: t('search.scripture.chooseBook') }).click(),
+    prepare: (page, t) =>
+      page.getByRole('radio', { name: t('search.scripture.chooseBook'), exact: true }).click(),
   },
   {
     name: 'search-recent',
