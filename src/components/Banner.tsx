@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { TONES } from '@/constants/colors';
-import { RADIUS, SIZE, SPACING } from '@/constants/design';
+import { RADIUS, SPACING } from '@/constants/design';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useInterfaceFont } from './textStyles';
 import { Touchable } from './Touchable';
 
 const BANNER_TONES = {
@@ -26,10 +27,13 @@ interface BannerProps {
 export function Banner({ message, tone = 'info', icon, action, style }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { background, foreground, icon: defaultIcon } = BANNER_TONES[tone];
+  const firstLineHeight = useInterfaceFont('bodySmall').lineHeight! * useWindowDimensions().fontScale;
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <View style={styles.content}>
-        <Icon name={icon ?? defaultIcon} color={foreground} />
+        <View style={[styles.icon, { height: firstLineHeight }]}>
+          <Icon name={icon ?? defaultIcon} color={foreground} />
+        </View>
         <AppText
           role={tone === 'error' ? 'alert' : undefined}
           aria-live="polite"
@@ -56,19 +60,24 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: SPACING.md,
+    gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
     borderRadius: RADIUS.button,
   },
   content: {
     flexGrow: 1,
     flexBasis: '65%',
     flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.md,
-    minHeight: SIZE.touchTarget,
+  },
+  icon: { justifyContent: 'center' },
+  message: { flex: 1 },
+  // The touch target extends into the padding and the gap, so that it adds no height of its own.
+  action: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    marginVertical: -SPACING.md,
     paddingVertical: SPACING.md,
   },
-  message: { flex: 1 },
-  action: { justifyContent: 'center', maxWidth: '100%' },
 });

@@ -1,17 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SIZE, SPACING } from '@/constants/design';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
-import { SunriseIllustration } from './SunriseIllustration';
+import { EmptyIllustration } from './EmptyIllustration';
+import type { IconName } from './Icon';
 
 interface EmptyStateProps {
   title: string;
   message?: string;
   action?: ButtonProps;
   secondaryAction?: ButtonProps;
+  /** A badge on the sunrise. */
+  icon?: IconName;
   /** Replaces the sunrise. */
   illustration?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -23,12 +26,15 @@ export function EmptyState({
   message,
   action,
   secondaryAction,
+  icon,
   illustration,
   style,
 }: EmptyStateProps): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < SIZE.shortBreakpoint;
   return (
-    <View style={[styles.container, style]}>
-      {illustration ?? <SunriseIllustration />}
+    <View style={[styles.container, isShort && styles.short, style]}>
+      {illustration ?? <EmptyIllustration icon={icon} isSmall={isShort} />}
       <View style={styles.column}>
         <AppText role="heading" variant="heading" align="center">
           {title}
@@ -41,7 +47,7 @@ export function EmptyState({
       </View>
       {(action ?? secondaryAction) && (
         <View style={styles.actions}>
-          {action && <Button {...action} />}
+          {action && <Button style={styles.button} {...action} />}
           {secondaryAction && <Button variant="text" {...secondaryAction} />}
         </View>
       )}
@@ -58,6 +64,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxl,
   },
+  short: { gap: SPACING.lg, paddingHorizontal: 0, paddingVertical: SPACING.md },
   column: { width: '100%', maxWidth: SIZE.messageMaxWidth, gap: SPACING.sm },
   actions: { minWidth: SIZE.illustration, maxWidth: '100%', gap: SPACING.sm },
+  button: { paddingHorizontal: SPACING.lg + SPACING.xs },
 });

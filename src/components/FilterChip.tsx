@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { BORDER_WIDTH, ICON_SIZE, RADIUS, SIZE, SPACING } from '@/constants/design';
 import { createStyleHook } from '@/hooks/useTheme';
@@ -15,7 +15,10 @@ interface FilterChipProps {
   dotColor?: string;
   /** Use `radio` inside a `radiogroup` when exactly one chip is selected. */
   role?: 'checkbox' | 'radio';
+  /** Marks a chip that opens a list of choices. */
+  hasChevron?: boolean;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function FilterChip({
@@ -23,17 +26,27 @@ export function FilterChip({
   isSelected,
   dotColor,
   role = 'checkbox',
+  hasChevron = false,
   onPress,
+  style,
 }: FilterChipProps): ReactNode {
   const styles = useStyles();
+  const color = isSelected ? 'primary' : 'textMuted';
   return (
-    <Touchable label={label} role={role} aria-checked={isSelected} onPress={onPress} style={styles.target}>
+    <Touchable
+      label={label}
+      role={role}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.target, style]}
+    >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {isSelected && <Icon name="check" size="sm" color="primary" />}
         {dotColor !== undefined && <View style={[styles.dot, { backgroundColor: dotColor }]} />}
-        <AppText variant="label" color={isSelected ? 'primary' : 'textMuted'} style={styles.label}>
+        <AppText variant="label" color={color} style={styles.label}>
           {label}
         </AppText>
+        {hasChevron && <Icon name="chevron-down" size="sm" color={color} />}
       </View>
     </Touchable>
   );

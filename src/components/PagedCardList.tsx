@@ -25,6 +25,8 @@ interface PagedCardListProps<Item> {
   emptyState: ReactNode;
   /** The list returns to its top when this changes. */
   scrollResetKey?: string;
+  /** The default suits a list below filters or segments. */
+  paddingTop?: number;
 }
 
 /** A list of cards that loads by page, with its loading, error and empty states. */
@@ -36,10 +38,11 @@ export function PagedCardList<Item>({
   header,
   emptyState,
   scrollResetKey,
+  paddingTop = SPACING.sm,
 }: PagedCardListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Item>>(null);
-  const contentStyle = { ...useListContentStyle(), paddingTop: SPACING.sm };
+  const contentStyle = { ...useListContentStyle(), paddingTop };
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

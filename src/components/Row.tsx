@@ -22,6 +22,8 @@ export interface RowProps {
   /** Makes the whole row a switch, radio button or checkbox whose state is `isChecked`. */
   role?: SelectionRole;
   isChecked?: boolean;
+  /** False hides the indicator of `role`, which stays the accessible role. */
+  hasIndicator?: boolean;
   /** The default is true for a pressable row without `role`, `trailing` or `isDestructive`. */
   hasChevron?: boolean;
   isDestructive?: boolean;
@@ -62,6 +64,7 @@ export function Row(props: RowProps): ReactNode {
 
 function RowContent(props: RowProps): ReactNode {
   const { title, subtitle, value, icon, tileText, tone, role, isChecked = false, isDestructive } = props;
+  const hasIndicator = props.hasIndicator ?? true;
   const hasChevron = props.hasChevron ?? (!!props.onPress && !role && !props.trailing && !isDestructive);
   return (
     <>
@@ -86,7 +89,7 @@ function RowContent(props: RowProps): ReactNode {
         )}
         {props.children ? <View style={styles.detail}>{props.children}</View> : null}
       </View>
-      {role && <SelectionIndicator type={role} isChecked={isChecked} />}
+      {role && hasIndicator && <SelectionIndicator type={role} isChecked={isChecked} />}
       {hasChevron && <Icon name="chevron-right" color="textMuted" />}
     </>
   );

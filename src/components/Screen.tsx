@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTENT_COLUMN, SPACING } from '@/constants/design';
+import { BORDER_WIDTH, CONTENT_COLUMN, SPACING } from '@/constants/design';
 import { useTheme } from '@/hooks/useTheme';
 
 interface ScreenProps {
@@ -28,14 +28,28 @@ export function useListContentStyle(): ViewStyle {
   return { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg, paddingBottom };
 }
 
+function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
+  const { colors } = useTheme();
+  const paddingBottom = useBottomInset();
+  return (
+    <View
+      style={[
+        styles.footerBar,
+        { paddingBottom, borderColor: colors.border, backgroundColor: colors.surface },
+      ]}
+    >
+      <View style={styles.footer}>{children}</View>
+    </View>
+  );
+}
+
 function ScreenFrame({ header, footer, background = 'background', children }: ScreenProps): ReactNode {
   const { colors } = useTheme();
-  const bottomInset = useBottomInset();
   return (
     <View style={[styles.fill, { backgroundColor: colors[background] }]}>
       {header}
       {children}
-      {footer ? <View style={[styles.footer, { marginBottom: bottomInset }]}>{footer}</View> : null}
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </View>
   );
 }
@@ -70,5 +84,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: CONTENT_COLUMN,
   scrollContent: { flexGrow: 1, gap: SPACING.md },
+  footerBar: { borderTopWidth: BORDER_WIDTH.thin },
   footer: { ...CONTENT_COLUMN, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/design';
 import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
@@ -7,6 +7,9 @@ import { createStyleHook } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** With a narrower window, at the default text size, four segments form two columns. */
+const MIN_SINGLE_LINE_WIDTH = 280;
 
 interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
@@ -29,7 +32,10 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
-  const isCompact = useIsCompactWidth() && options.length > 3;
+  const { width, fontScale } = useWindowDimensions();
+  const hasManyOptions = options.length > 3;
+  const isCompact = useIsCompactWidth() && hasManyOptions;
+  const hasTwoColumns = hasManyOptions && width / fontScale < MIN_SINGLE_LINE_WIDTH;
   const isTabList = role === 'tablist';
   return (
     <View role={role} aria-label={label} style={[styles.track, style]}>
@@ -43,7 +49,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, hasTwoColumns && styles.column]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -71,6 +77,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.fill,
   },
   target: { flexGrow: 1, maxWidth: '100%', paddingVertical: SPACING.xs },
+  column: { minWidth: '50%' },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -52,12 +52,15 @@ export const SIZE = {
   progressBar: scaleSize(6),
   swipeAction: scaleSize(96),
   illustration: scaleSize(168),
+  illustrationSmall: scaleSize(96),
   /** Height of the hills and the sun at the bottom of SunriseArtwork. Only filled buttons may overlap it. */
   artworkHorizon: scaleSize(104),
   messageMaxWidth: scaleSize(320),
   contentMaxWidth: 680,
   /** Window widths below this value use the compact form of a control. */
   compactBreakpoint: 360,
+  /** Window heights below this value, at the default text size, use the small illustration. */
+  shortBreakpoint: 700,
 } as const;
 
 export const RING_SIZE = {

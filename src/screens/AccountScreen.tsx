@@ -23,6 +23,7 @@ export function AccountScreen({ navigation }: StackScreenProps<'Account'>): Reac
       const isExpired = link?.status === 'expired';
       return (
         <EmptyState
+          icon="cloud"
           title={t(isExpired ? 'account.signInAgain' : 'account.email.title')}
           message={t(isExpired ? 'account.expired' : 'account.email.message')}
           action={{ label: t('account.signIn'), onPress: () => navigation.replace('SignIn') }}

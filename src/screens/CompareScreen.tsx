@@ -34,6 +34,7 @@ export function CompareScreen({ navigation, route }: StackScreenProps<'Compare'>
         {!isError && !data && <SkeletonList rowCount={3} />}
         {data && (
           <EmptyState
+            icon="columns"
             title={t('reader.compare.emptyTitle')}
             message={t('reader.compare.emptyMessage')}
             action={{

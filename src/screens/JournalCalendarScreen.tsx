@@ -2,14 +2,15 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyIllustration } from '@/components/EmptyIllustration';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { Header } from '@/components/Header';
+import { CalendarSkeleton } from '@/components/journal/CalendarSkeleton';
 import { JournalEntryRow } from '@/components/journal/JournalEntryRow';
 import { MonthCalendar } from '@/components/journal/MonthCalendar';
 import { ScrollScreen } from '@/components/Screen';
 import { SectionHeading } from '@/components/SectionHeading';
-import { SkeletonList } from '@/components/Skeleton';
 import { getMonthStart } from '@/domain/calendar';
 import { getEditionsKey, useActiveEdition } from '@/hooks/usePreferences';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
@@ -31,9 +32,14 @@ export function JournalCalendarScreen({ navigation }: StackScreenProps<'JournalC
     }),
     { placeholderData: keepPreviousData },
   );
+  const answerAction = {
+    label: t('journal.list.emptyAction'),
+    icon: 'feather',
+    onPress: () => navigation.navigate('Reflect', { localDate: today }),
+  } as const;
   return (
     <ScrollScreen header={<Header title={t('journal.calendar.title')} onBack={() => navigation.goBack()} />}>
-      {isPending && <SkeletonList />}
+      {isPending && <CalendarSkeleton />}
       {isError && <ErrorState onRetry={refetch} />}
       {data && (
         <MonthCalendar
@@ -43,7 +49,13 @@ export function JournalCalendarScreen({ navigation }: StackScreenProps<'JournalC
           onChangeMonth={setMonthStart}
         />
       )}
-      {data?.entries.length === 0 && <EmptyState title={t('journal.calendar.empty')} />}
+      {data?.entries.length === 0 && (
+        <EmptyState
+          title={t('journal.calendar.empty')}
+          illustration={<EmptyIllustration icon="feather" isSmall />}
+          action={monthStart === getMonthStart(today) ? answerAction : undefined}
+        />
+      )}
       {data && data.entries.length > 0 && (
         <>
           <SectionHeading title={t('journal.list.reflectionCount', { count: data.entries.length })} />

@@ -8,6 +8,7 @@ import { JournalEntryRow } from '@/components/journal/JournalEntryRow';
 import { WeekStrip } from '@/components/journal/WeekStrip';
 import { PagedCardList } from '@/components/PagedCardList';
 import { Screen } from '@/components/Screen';
+import { SPACING } from '@/constants/design';
 import type { LocalDate } from '@/domain/localDate';
 import { getEditionsKey, useActiveEdition } from '@/hooks/usePreferences';
 import { usePagedStoreQuery } from '@/hooks/useStoreQuery';
@@ -27,6 +28,7 @@ export function JournalScreen({ navigation }: TabScreenProps<'Journal'>): ReactN
 
   const emptyState = (
     <EmptyState
+      icon="feather"
       title={t('journal.list.emptyTitle')}
       message={t('journal.list.emptyMessage')}
       action={{
@@ -61,6 +63,7 @@ export function JournalScreen({ navigation }: TabScreenProps<'Journal'>): ReactN
         renderItem={(entry) => <JournalEntryRow entry={entry} />}
         header={<WeekStrip entries={list.items ?? []} />}
         emptyState={emptyState}
+        paddingTop={SPACING.lg}
       />
     </Screen>
   );

@@ -50,10 +50,18 @@ export function JournalSearchScreen(): ReactNode {
         }
         emptyState={
           results.isVisible ? (
-            <EmptyState title={t('search.noResultsTitle')} message={t('search.noResultsMessage')} />
+            <EmptyState
+              icon="search"
+              title={t('search.noResultsTitle')}
+              message={t('search.noResultsMessage')}
+            />
           ) : (
             <SearchIntroduction input={input}>
-              <EmptyState title={t('search.journal.introTitle')} message={t('search.journal.introMessage')} />
+              <EmptyState
+                icon="search"
+                title={t('search.journal.introTitle')}
+                message={t('search.journal.introMessage')}
+              />
             </SearchIntroduction>
           )
         }

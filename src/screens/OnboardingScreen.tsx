@@ -81,6 +81,12 @@ export function OnboardingScreen(): ReactNode {
 const useStyles = createStyleHook(({ colors }) => ({
   fullWidth: { maxWidth: '100%' },
   scrollContent: { flexGrow: 1 },
-  choices: { ...CONTENT_COLUMN, gap: SPACING.md, marginTop: -SPACING.xl, paddingHorizontal: SPACING.lg },
+  choices: {
+    ...CONTENT_COLUMN,
+    gap: SPACING.md,
+    marginTop: -SPACING.xl,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
   statusBarBackdrop: { position: 'absolute', top: 0, width: '100%', backgroundColor: colors.artworkSkyTop },
 }));

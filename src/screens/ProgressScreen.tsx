@@ -8,6 +8,7 @@ import { Header } from '@/components/Header';
 import { MilestonesCard } from '@/components/progress/MilestonesCard';
 import { PercentBar } from '@/components/progress/PercentBar';
 import { ProgressCard } from '@/components/progress/ProgressCard';
+import { ProgressSkeleton } from '@/components/progress/ProgressSkeleton';
 import { ReadingChart } from '@/components/progress/ReadingChart';
 import { StreakCards } from '@/components/progress/StreakCards';
 import { TestamentsCard } from '@/components/progress/TestamentsCard';
@@ -38,7 +39,11 @@ export function ProgressScreen({ navigation }: TabScreenProps<'Progress'>): Reac
   const header = <Header title={t('app.tabs.progress')} />;
   if (!progressQuery.data || !journalQuery.data || !daysQuery.data || !milestonesQuery.data) {
     return (
-      <QueryFallback header={header} queries={[progressQuery, journalQuery, daysQuery, milestonesQuery]} />
+      <QueryFallback
+        header={header}
+        queries={[progressQuery, journalQuery, daysQuery, milestonesQuery]}
+        skeleton={<ProgressSkeleton />}
+      />
     );
   }
 

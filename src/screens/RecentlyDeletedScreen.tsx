@@ -54,8 +54,10 @@ export function RecentlyDeletedScreen({ navigation }: StackScreenProps<'Recently
           />
         )}
         header={data?.length ? <Banner message={explanation} style={styles.banner} /> : undefined}
+        paddingTop={SPACING.lg}
         emptyState={
           <EmptyState
+            icon="trash-2"
             title={t('journal.deleted.empty')}
             message={explanation}
             action={{ label: t('journal.goBack'), variant: 'secondary', onPress: () => navigation.goBack() }}
@@ -66,4 +68,4 @@ export function RecentlyDeletedScreen({ navigation }: StackScreenProps<'Recently
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginTop: SPACING.sm, marginBottom: SPACING.md } });
+const styles = StyleSheet.create({ banner: { marginBottom: SPACING.md } });

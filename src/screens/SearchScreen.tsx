@@ -85,6 +85,7 @@ export function SearchScreen(): ReactNode {
           ) : (
             !jump && (
               <EmptyState
+                icon="search"
                 title={t('search.noResultsTitle')}
                 message={t('search.noResultsMessage')}
                 action={isFiltered ? { ...clearScope, variant: 'secondary' } : undefined}

@@ -135,7 +135,7 @@ it('filters by testament', async () => {
 
 it('filters by book', async () => {
   await searchOn(await createPortugueseDevice(), 'senhor');
-  await press('Book…', 'radio');
+  await press('Book', 'radio');
 
   await press('Proverbs', 'radio');
 

@@ -44,6 +44,7 @@ export function RestorePreview({
     return (
       <ScrollScreen header={header}>
         <EmptyState
+          icon="check"
           title={title}
           message={t('device.restore.upToDate')}
           action={{ label: t('common.done'), onPress: onClose }}

@@ -12,13 +12,17 @@ interface UnavailableContentProps {
 }
 
 /** The screen for a link that names no book, theme or plan. */
-export function UnknownContent({ header, ...text }: UnavailableContentProps): ReactNode {
+export function UnknownContent({ header, title }: Omit<UnavailableContentProps, 'message'>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openBible = (): void => navigation.navigate('Tabs', { screen: 'Bible' }, { pop: true });
   return (
     <ScrollScreen header={header}>
-      <EmptyState {...text} action={{ label: t('bible.openBible'), onPress: openBible }} />
+      <EmptyState
+        title={title}
+        message={t('bible.unknownLink')}
+        action={{ label: t('bible.openBible'), onPress: openBible }}
+      />
     </ScrollScreen>
   );
 }

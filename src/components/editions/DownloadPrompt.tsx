@@ -30,6 +30,7 @@ export function DownloadPrompt({ editionId }: { editionId: string }): ReactNode 
     <ScrollView contentContainerStyle={[styles.content, paddingStyle]}>
       {shownFailure && <DownloadFailureBanner failure={shownFailure} />}
       <EmptyState
+        icon="download"
         title={t('editions.prompt.title')}
         message={edition?.name}
         illustration={isDownloading ? <DownloadRing progress={download.progress} /> : undefined}

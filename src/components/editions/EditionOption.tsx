@@ -47,6 +47,8 @@ export function EditionOption({ edition, availability, isChosen, onChoose }: Edi
       badge={isOutdated && !download ? t('editions.updateAvailable') : undefined}
       role="radio"
       isChecked={isChosen}
+      // An empty circle beside each download button would read as a second, competing action.
+      hasIndicator={isChosen || availability !== 'notInstalled'}
       onPress={onChoose}
       trailing={renderButton()}
     />

@@ -15,7 +15,10 @@ import { DownloadStatus, useDownloadDescription } from './DownloadStatus';
 
 const MAX_TILE_TEXT_LENGTH = 4;
 
-interface EditionRowProps extends Pick<RowProps, 'onPress' | 'role' | 'isChecked' | 'trailing'> {
+interface EditionRowProps extends Pick<
+  RowProps,
+  'onPress' | 'role' | 'isChecked' | 'hasIndicator' | 'trailing'
+> {
   edition: InstalledEdition;
   download?: Download;
   /** A short status, such as "In use". */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../EmptyState';
 import { QueryFallback } from '../QueryFallback';
+import { WritingSkeleton } from './WritingSkeleton';
 
 interface PendingScreenProps {
   header: ReactNode;
@@ -24,7 +25,7 @@ export function PendingScreen({
 }: PendingScreenProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <QueryFallback header={header} background="surface" queries={[query]}>
+    <QueryFallback header={header} background="surface" queries={[query]} skeleton={<WritingSkeleton />}>
       <EmptyState
         title={missingTitle}
         message={missingMessage}

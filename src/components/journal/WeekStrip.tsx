@@ -20,10 +20,5 @@ export function WeekStrip({ entries }: { entries: readonly JournalEntry[] }): Re
 }
 
 const styles = StyleSheet.create({
-  card: {
-    marginTop: SPACING.sm,
-    marginBottom: SPACING.md,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.sm,
-  },
+  card: { marginBottom: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
 });

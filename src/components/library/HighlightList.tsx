@@ -17,6 +17,7 @@ export function HighlightList(): ReactNode {
   const clearFilter = (): void => setSelectedColor(undefined);
   const emptyState = selectedColor ? (
     <EmptyState
+      icon="filter"
       title={t('search.library.noHighlightsInColor')}
       action={{ label: t('search.library.showAllColors'), variant: 'secondary', onPress: clearFilter }}
     />

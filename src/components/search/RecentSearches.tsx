@@ -30,6 +30,7 @@ export const RecentSearches = memo(function RecentSearches({
   if (!searches?.length) {
     return (
       <EmptyState
+        icon="search"
         title={t('search.scripture.introTitle')}
         message={t('search.scripture.introMessage', {
           reference: formatReference(EXAMPLE_REFERENCE).replaceAll(' ', NO_BREAK_SPACE),

@@ -51,6 +51,7 @@ export const ScopeFilter = memo(function ScopeFilter({ scope, onChange }: ScopeF
                 label={getBookName(id, language)}
                 isSelected={id === scope.bookId}
                 onPress={() => chooseBook(id)}
+                style={styles.book}
               />
             ))}
         </View>
@@ -71,6 +72,7 @@ export const ScopeFilter = memo(function ScopeFilter({ scope, onChange }: ScopeF
           role="radio"
           label={scope.bookId ? getBookName(scope.bookId, language) : t('search.scripture.chooseBook')}
           isSelected={scope.bookId !== undefined}
+          hasChevron
           onPress={openBookSheet}
         />
         {testaments.length > 1 &&
@@ -98,4 +100,5 @@ export const ScopeFilter = memo(function ScopeFilter({ scope, onChange }: ScopeF
 const styles = StyleSheet.create({
   testament: { gap: SPACING.xs },
   books: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  book: { flexGrow: 1 },
 });
