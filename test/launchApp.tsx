@@ -1,7 +1,12 @@
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 import { AppState, Linking } from 'react-native';
 
 import { App } from '@/App';
+import { DURATION } from '@/constants/design';
+
+// A toast expires in real time, so on a loaded machine it could close before a test has pressed its action.
+Object.assign(DURATION, { toast: millisecondsInHour, toastWithAction: millisecondsInHour });
 
 const appStateListeners = new Set();
 
@@ -32,7 +37,7 @@ export async function launchApp(device, path?) {
 }
 
 /** Ends the app as the system does: nothing that it writes from now on is stored. */
-export async function killApp(device) {
+async function killApp(device) {
   device.hasWriteFault = true;
   screen.unmount();
   await act(() => new Promise((resolve) => setImmediate(resolve)));

@@ -29,7 +29,7 @@ export const findVerse = (number) => screen.findByRole('button', { name: new Reg
 
 export const findChapter = (reference) => screen.findByRole('heading', { name: reference });
 
-export function sendScrollEvent(offset) {
+function sendScrollEvent(offset) {
   fireEvent.scroll(getScrollView(), {
     nativeEvent: {
       contentOffset: { x: 0, y: offset },

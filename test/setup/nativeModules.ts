@@ -1,5 +1,4 @@
 import logger from '@nozbe/watermelondb/utils/common/logger';
-import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { setUpTests } from 'react-native-reanimated';
@@ -34,10 +33,3 @@ configure({ asyncUtilTimeout: 15_000 });
 fc.configureGlobal({ seed: 20270110 });
 logger.silence();
 afterEach(() => setTimeZone('UTC'));
-// React Query's cache expiry would keep Jest's process alive for five minutes.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearInterval: (timer) => clearInterval(timer),
-});
