@@ -11,7 +11,7 @@ export const PACK_DIRECTORY = path.resolve(__dirname, '../server', process.env.P
 export const computeSha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
 /** Returns a pack's bytes with its entry in the server's catalog. */
-export async function describePack(bytes) {
+async function describePack(bytes) {
   const archive = await JSZip.loadAsync(bytes);
   const { formatVersion, books, ...metadata } = JSON.parse(
     await archive.file('manifest.json').async('string'),
@@ -20,9 +20,16 @@ export async function describePack(bytes) {
   return { bytes, entry: { ...metadata, testaments, sizeBytes: bytes.length, sha256: computeSha256(bytes) } };
 }
 
+const readPack = (packPath) => describePack(new Uint8Array(readFileSync(packPath)));
+
+/** A made-up edition as the first release's builder wrote it. It is never regenerated. */
+export function readFrozenPack() {
+  return readPack(path.resolve(__dirname, '../server/tests/fixtures/pack-format-1.zip'));
+}
+
 /** Reads a pack that `npm run build:packs` made. Only the KJV is built on every machine. */
 export function readBuiltPack(editionId) {
-  return describePack(new Uint8Array(readFileSync(path.join(PACK_DIRECTORY, `${editionId}.zip`))));
+  return readPack(path.join(PACK_DIRECTORY, `${editionId}.zip`));
 }
 
 /** `books` maps each book id to its chapters, in the pack format. */
