@@ -7,7 +7,14 @@ import {
   getPrintedBookId,
   type Outline,
 } from './outline';
-import { type Anchor, type Chapter, findPrintedVerses, getCanonicalRefs, type VerseRef } from './scripture';
+import {
+  type Anchor,
+  type Chapter,
+  findPrintedVerses,
+  getCanonicalRefs,
+  toVerseRef,
+  type VerseRef,
+} from './scripture';
 
 /** The printed chapter that the Reader opens for an anchor. */
 export interface ReaderTarget {
@@ -51,10 +58,13 @@ function findChapterOfVerse(outline: Outline, ref: VerseRef): ChapterOutline | u
   const candidates = findPrintedChapters(outline, { ...ref, verse: null });
   if (candidates.length === 0) return undefined;
   // Spans overlap where an edition reorders verses. A span certainly holds its own end points.
+  const endPointChapters = candidates.filter((chapter) =>
+    [getSpan(chapter).firstVerse, getSpan(chapter).lastVerse].includes(ref.verse),
+  );
   return (
-    candidates.find((chapter) =>
-      [getSpan(chapter).firstVerse, getSpan(chapter).lastVerse].includes(ref.verse),
-    ) ??
+    // A verse that is divided between two chapters belongs to the one with its canonical number.
+    endPointChapters.find(({ chapter }) => chapter === ref.chapter) ??
+    endPointChapters[0] ??
     findNearest(candidates, (chapter) =>
       measureDistance(ref.verse, getSpan(chapter).firstVerse, getSpan(chapter).lastVerse),
     )
@@ -112,6 +122,14 @@ export function findTargetVerse(
 export function getFirstCanonicalVerse({ spans }: ChapterOutline): VerseRef {
   const { bookId, chapter, firstVerse } = spans[0]!;
   return { bookId, chapter, verse: firstVerse };
+}
+
+/** Returns the first canonical verse that leads to `chapter`, which can begin with the end of the previous one's. */
+export function findOpeningVerse(outline: Outline, chapter: ChapterOutline): VerseRef {
+  const firstRefs = chapter.spans.map(({ firstVerse, ...span }) =>
+    toVerseRef({ ...span, verse: firstVerse }),
+  );
+  return firstRefs.find((ref) => findChapterOfVerse(outline, ref) === chapter) ?? firstRefs[0]!;
 }
 
 export interface AdjacentChapters {

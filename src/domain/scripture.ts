@@ -73,6 +73,22 @@ export function getCanonicalRefs({ bookId, chapter }: ChapterRef, verse: Verse):
   return verse.canonicalRefs?.map(parseVerseKey) ?? [{ bookId, chapter, verse: verse.verse }];
 }
 
+/**
+ * Returns the one canonical verse that anchors a note or a position on a printed verse. It skips a canonical verse
+ * of which `verse` holds only the last clause. `verse` must be an element of `chapter.verses`.
+ */
+export function getPrimaryRef(chapter: Chapter, verse: Verse): VerseRef {
+  const refs = getCanonicalRefs(chapter, verse);
+  const printedKey = toVerseKey({ ...chapter, verse: verse.verse });
+  const previous = chapter.verses[chapter.verses.indexOf(verse) - 1];
+  const previousKeys = previous ? getCanonicalRefs(chapter, previous).map(toVerseKey) : [];
+  return (
+    refs.find((ref) => toVerseKey(ref) === printedKey) ??
+    refs.find((ref) => !previousKeys.includes(toVerseKey(ref))) ??
+    refs[0]!
+  );
+}
+
 /** Returns the chapter's printed verses that hold the canonical verse. */
 export function findPrintedVerses(chapter: Chapter, ref: VerseRef): Verse[] {
   const verseKey = toVerseKey(ref);

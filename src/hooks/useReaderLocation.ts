@@ -4,13 +4,13 @@ import { useCallback, useMemo, useState } from 'react';
 
 import type { ChapterOutline } from '@/domain/outline';
 import {
+  findOpeningVerse,
   findReaderTarget,
-  getFirstCanonicalVerse,
   type MissingTarget,
   parseAnchor,
   type ReaderTarget,
 } from '@/domain/readerTarget';
-import { type Anchor, type Chapter, getCanonicalRefs, type Verse, type VerseRef } from '@/domain/scripture';
+import { type Anchor, type Chapter, getPrimaryRef, type Verse, type VerseRef } from '@/domain/scripture';
 import type { ReaderParams } from '@/navigation/routes';
 import { convertToCanonical } from '@/services/readerChapters';
 import { saveReadingPosition } from '@/services/readingPositions';
@@ -104,12 +104,12 @@ export function useReaderLocation(params: ReaderParams | undefined): ReaderLocat
     isError: !anchor && conversion.isError,
     retry: () => void conversion.refetch(),
     openChapter: (chapter) =>
-      openLocation({ printed: createPrinted(chapter, null), canonical: getFirstCanonicalVerse(chapter) }),
+      openLocation({ printed: createPrinted(chapter, null), canonical: findOpeningVerse(outline, chapter) }),
     openVerse: (ref) => openLocation({ canonical: ref }),
     recordScroll: (chapter, verse) =>
       savePosition(visit.id, {
         printed: createPrinted(chapter, verse.verse),
-        canonical: getCanonicalRefs(chapter, verse)[0]!,
+        canonical: getPrimaryRef(chapter, verse),
       }),
   };
 }

@@ -1,14 +1,44 @@
 import { findPrintedChapter, findPrintedChapters } from '@/domain/outline';
 import {
   type Anchor,
+  type Chapter,
   findPrintedVerses,
+  getCanonicalRefs,
   type InstalledEdition,
   type Passage,
   toChapterKey,
+  type Verse,
   type VerseRef,
 } from '@/domain/scripture';
 
 import type { Services } from './Services';
+
+/** A printed verse that holds some or all of a canonical verse. */
+interface VersePart {
+  chapter: Chapter;
+  verse: Verse;
+}
+
+/**
+ * A verse that is divided between two chapters is cited in the one with its canonical number. The part in the
+ * other chapter is left out when it also holds another verse, which the citation would not cover.
+ */
+function createPassage(edition: InstalledEdition, ref: VerseRef, parts: VersePart[]): Passage | null {
+  const first = parts.find(({ chapter }) => chapter.chapter === ref.chapter) ?? parts[0];
+  if (!first) return null;
+  const isCited = ({ chapter }: VersePart): boolean => chapter === first.chapter;
+  const quotedParts = parts.filter(
+    (part) => isCited(part) || getCanonicalRefs(part.chapter, part.verse).length === 1,
+  );
+  return {
+    bookId: first.chapter.bookId,
+    chapter: first.chapter.chapter,
+    verse: first.verse.verse,
+    lastVerse: parts.filter(isCited).at(-1)!.verse.verse,
+    text: quotedParts.map(({ verse }) => verse.text).join(' '),
+    edition,
+  };
+}
 
 /** Returns each canonical verse's passage in `edition`, or null where the edition lacks it. */
 export async function resolvePassages(
@@ -26,16 +56,7 @@ export async function resolvePassages(
       const chapter = chaptersByKey.get(toChapterKey(candidate));
       return chapter ? findPrintedVerses(chapter, ref).map((verse) => ({ chapter, verse })) : [];
     });
-    const [first] = parts;
-    if (!first) return null;
-    return {
-      bookId: first.chapter.bookId,
-      chapter: first.chapter.chapter,
-      verse: first.verse.verse,
-      lastVerse: parts.filter(({ chapter }) => chapter === first.chapter).at(-1)!.verse.verse,
-      text: parts.map(({ verse }) => verse.text).join(' '),
-      edition,
-    };
+    return createPassage(edition, ref, parts);
   });
 }
 

@@ -2,13 +2,13 @@ import { Q } from '@nozbe/watermelondb';
 
 import { annotateChapter, type AnnotatedChapter } from '@/domain/annotatedChapter';
 import type { ChapterOutline } from '@/domain/outline';
-import { findReaderTarget, findTargetVerse, getFirstCanonicalVerse } from '@/domain/readerTarget';
+import { findOpeningVerse, findReaderTarget, findTargetVerse } from '@/domain/readerTarget';
 import type { RecordOf } from '@/domain/records';
 import {
   type Anchor,
   type Chapter,
   type ChapterRef,
-  getCanonicalRefs,
+  getPrimaryRef,
   type InstalledEdition,
   toChapterKey,
   toVerseRef,
@@ -67,12 +67,13 @@ export async function convertToCanonical(
   printed: Anchor,
 ): Promise<Anchor> {
   const edition = (await services.store.scripture.listEditions()).find(({ id }) => id === editionId);
-  const target =
-    edition && findReaderTarget(await services.store.scripture.getOutline(edition), printed, true);
-  if (!edition || target?.status !== 'found') return printed;
-  if (printed.verse === null) return getFirstCanonicalVerse(target.chapter);
+  if (!edition) return printed;
+  const outline = await services.store.scripture.getOutline(edition);
+  const target = findReaderTarget(outline, printed, true);
+  if (target.status !== 'found') return printed;
+  if (printed.verse === null) return findOpeningVerse(outline, target.chapter);
   const chapter = await getChapter(services, edition, target.chapter);
-  return getCanonicalRefs(chapter, chapter.verses[findTargetVerse(chapter, target).index]!)[0]!;
+  return getPrimaryRef(chapter, chapter.verses[findTargetVerse(chapter, target).index]!);
 }
 
 export interface RecentPosition {
