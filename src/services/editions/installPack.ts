@@ -1,11 +1,10 @@
-import JSZip from 'jszip';
-
 import { type ChapterOutline, createChapterOutline } from '@/domain/outline';
 
 import type { Services } from '../Services';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import { classifyErrors, DownloadError, throwIfAborted } from './DownloadError';
 import { readBook, readManifest } from './packFormat';
+import { indexArchive } from './zipArchive';
 
 interface InstallOptions {
   /** The edition that the pack must hold. */
@@ -22,7 +21,7 @@ export async function installPack(
   sha256: string,
   { expectedId, signal, onProgress }: InstallOptions = {},
 ): Promise<void> {
-  const archive = await classifyErrors('corrupt', () => JSZip.loadAsync(bytes));
+  const archive = await classifyErrors('corrupt', async () => indexArchive(bytes));
   const { books, ...metadata } = await readManifest(archive);
   if (expectedId !== undefined && metadata.id !== expectedId) {
     throw new DownloadError('corrupt', `The pack has id=${metadata.id}, expected ${expectedId}`);
@@ -30,10 +29,10 @@ export async function installPack(
   const edition = { ...metadata, sha256, sizeBytes: bytes.length };
   const outlines: ChapterOutline[] = [];
   for (const [index, book] of books.entries()) {
-    const chapters = await readBook(archive, book);
+    // Reading and storing are separate steps. Each timer elapses during its step, so yielding adds no delay.
+    const [chapters] = await Promise.all([readBook(archive, book), yieldToEventLoop()]);
     throwIfAborted(signal);
     outlines.push(...chapters.map(createChapterOutline));
-    // The timer runs while the database thread writes, so yielding adds no time of its own.
     await Promise.all([
       classifyErrors('storage', () => store.scripture.stageChapters(edition, chapters)),
       yieldToEventLoop(),
