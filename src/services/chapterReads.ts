@@ -8,12 +8,17 @@ import type { ChapterRead } from '@/domain/records';
 
 import { getToday, type Services } from './Services';
 
-/** A lower bound for the index scan: no printed chapter begins further before a canonical chapter that it holds. */
+/** No printed chapter ends more than this many canonical chapters after the one in which it begins. */
 const MAX_CHAPTER_OFFSET = 2;
 
 export interface ChapterReadState {
   /** Undefined when the chapter is unread. */
   lastReadDate: LocalDate | undefined;
+}
+
+/** With a list of values, unlike a range, SQLite seeks the newest read of each value and skips the older ones. */
+function matchRange(first: number, last: number): Q.Comparison {
+  return Q.oneOf(Array.from({ length: last - first + 1 }, (_, offset) => first + offset));
 }
 
 /** Returns the reads that share a canonical chapter with `chapter`, newest first. */
@@ -26,8 +31,8 @@ function listOverlappingReads(
   return store.records.listLive(
     'chapterRead',
     Q.where('book_id', chapter.bookId),
-    Q.where('first_chapter', Q.between(firstChapter - MAX_CHAPTER_OFFSET, lastChapter)),
-    Q.where('last_chapter', Q.gte(firstChapter)),
+    Q.where('first_chapter', matchRange(firstChapter - MAX_CHAPTER_OFFSET, lastChapter)),
+    Q.where('last_chapter', matchRange(firstChapter, lastChapter + MAX_CHAPTER_OFFSET)),
     Q.sortBy('local_date', Q.desc),
     ...clauses,
   );
