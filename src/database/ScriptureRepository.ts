@@ -22,7 +22,7 @@ export function getChapterId(edition: PackIdentity, { bookId, chapter }: Chapter
   return `${getPackKey(edition)}-${bookId}-${chapter}`;
 }
 
-export function decodeChapter(row: Row): Chapter {
+function decodeChapter(row: Row): Chapter {
   return JSON.parse(row.content as string) as Chapter;
 }
 

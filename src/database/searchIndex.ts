@@ -1,7 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 
 import type { ChapterRef, InstalledEdition } from '@/domain/scripture';
-import { padSearchText } from '@/domain/searchQuery';
+import { padSearchLines } from '@/domain/searchQuery';
 import type { TextRecord } from '@/domain/text';
 
 import { decodeRecord } from './recordRows';
@@ -42,24 +42,38 @@ export async function listIndexedVerses(
     batch.forEach((chapter, index) => {
       const text = textsById.get(ids[index]!);
       if (text === undefined) throw new Error(`No search text is stored for id=${ids[index]}`);
-      // Padding the chapter and then splitting it makes each line once.
-      padSearchText(text.replaceAll('\n', ' \n '))
-        .split('\n')
-        .forEach((paddedText, verseIndex) => verses.push({ paddedText, chapter, verseIndex }));
+      padSearchLines(text).forEach((paddedText, verseIndex) =>
+        verses.push({ paddedText, chapter, verseIndex }),
+      );
     });
   }
   return verses;
 }
 
-/** Returns the live records of `type`, unordered. */
-export async function listIndexedRecords(rows: RowStore, type: TextRecord['type']): Promise<IndexedRecord[]> {
+interface SearchableRecord {
+  searchText: string;
+  record: TextRecord;
+}
+
+async function listSearchableRecords(rows: RowStore, type: TextRecord['type']): Promise<SearchableRecord[]> {
   const table = RECORD_TABLES[type].name;
   const ids = await rows.fetchIds(table, Q.where('deleted_at', null));
-  const records: IndexedRecord[] = [];
+  const records: SearchableRecord[] = [];
   for (let start = 0; start < ids.length; start += RECORD_BATCH_SIZE) {
     for (const row of await rows.fetchByIds(table, ids.slice(start, start + RECORD_BATCH_SIZE))) {
-      records.push({ paddedText: padSearchText(row.search_text as string), record: decodeRecord(type, row) });
+      records.push({ searchText: row.search_text as string, record: decodeRecord(type, row) });
     }
   }
   return records;
+}
+
+/** Returns every live reflection and note, newest first. */
+export async function listIndexedRecords(rows: RowStore): Promise<IndexedRecord[]> {
+  const reflections = await listSearchableRecords(rows, 'reflection');
+  const notes = await listSearchableRecords(rows, 'note');
+  const records = reflections
+    .concat(notes)
+    .sort((first, second) => second.record.createdAt - first.record.createdAt);
+  const paddedTexts = padSearchLines(records.map(({ searchText }) => searchText).join('\n'));
+  return records.map(({ record }, index) => ({ paddedText: paddedTexts[index]!, record }));
 }

@@ -4,6 +4,7 @@ import {
   createExcerpt,
   findMatchRanges,
   MATCH_RANKS,
+  padSearchLines,
   padSearchText,
   parseSearchQuery,
   rankText,
@@ -149,4 +150,8 @@ describe('createExcerpt', () => {
   it('keeps the start of a text with an early match', () => {
     expect(createExcerpt('The frost came.', parseSearchQuery('frost')).text).toBe('The frost came.');
   });
+});
+
+it('pads each line, also an empty one', () => {
+  expect(padSearchLines('in the\n\nbeginning')).toEqual([' in the ', '  ', ' beginning ']);
 });

@@ -90,6 +90,11 @@ export function padSearchText(normalizedText: string): string {
   return ` ${normalizedText} `;
 }
 
+/** Pads each line of `normalizedText`. One split leaves the lines adjacent in memory, which speeds up a scan. */
+export function padSearchLines(normalizedText: string): string[] {
+  return padSearchText(normalizedText.replaceAll('\n', ' \n ')).split('\n');
+}
+
 function rankTerm(paddedText: string, { stem, spellings, isQuoted }: SearchTerm): number {
   let rank: number = MATCH_RANKS.none;
   if (!paddedText.includes(stem)) return rank;
