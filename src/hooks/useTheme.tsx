@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createContext, useContext, useEffect, type ReactNode } from 'react';
@@ -55,6 +56,8 @@ export function ThemeProvider({
     <ThemeContext value={theme}>
       {/* The header and the artwork are dark in every theme. */}
       <StatusBar style="light" />
+      {/* React Native colors Android's three-button bar only when the activity is created. */}
+      <NavigationBar style={theme.isDark ? 'light' : 'dark'} />
       {children}
     </ThemeContext>
   );

@@ -1,4 +1,5 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { NavigationBar } from 'expo-navigation-bar';
 
 import { launchApp, press } from '../launchApp';
 import { createDevice } from '../testDevice';
@@ -30,4 +31,12 @@ it('returns the color scheme to the device for the System theme', async () => {
   await press('System', 'radio');
 
   await waitFor(() => expect(device.colorScheme).toBe('unspecified'));
+});
+
+it('gives the navigation bar light buttons in the dark theme', async () => {
+  await openAppearanceSheet();
+
+  await press('Dark', 'radio');
+
+  await waitFor(() => expect(screen.UNSAFE_getByType(NavigationBar).props.style).toBe('light'));
 });
