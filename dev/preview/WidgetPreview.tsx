@@ -83,10 +83,10 @@ function Widget({
         viewBox="0 0 338 158"
         style={{ position: 'absolute', inset: 'auto 0 0', zIndex: -1, scale }}
       >
-        <circle cx={286} cy={126} r={22} fill={SUN_COLOR} opacity={0.4} style={{ filter: 'blur(8px)' }} />
-        <circle cx={286} cy={128} r={16} fill={SUN_COLOR} />
-        <path d="M0 127C101 113 203 143 338 127V158H0z" fill={palette.farHill} />
-        <path d="M0 139C101 145 203 129 338 139V158H0z" fill={palette.nearHill} />
+        <circle cx={286} cy={110} r={22} fill={SUN_COLOR} opacity={0.4} style={{ filter: 'blur(8px)' }} />
+        <circle cx={286} cy={112} r={16} fill={SUN_COLOR} />
+        <path d="M0 115C101 131 203 101 338 115V158H0z" fill={palette.farHill} />
+        <path d="M0 127C101 133 203 117 338 127V158H0z" fill={palette.nearHill} />
       </svg>
       <span dir={verse ? snapshot?.verseDirection : 'ltr'} style={VERSE_STYLE}>
         {text}
