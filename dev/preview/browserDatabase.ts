@@ -1,4 +1,6 @@
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+import type { SerializedQuery } from '@nozbe/watermelondb/Query';
+import type { ResultCallback } from '@nozbe/watermelondb/utils/fp/Result';
 
 import type { DatabaseOptions } from '@/platform/PlatformServices';
 
@@ -9,14 +11,20 @@ let currentAdapter: LokiJSAdapter | undefined;
 /** The tables that the app needs in order to start. */
 const STARTUP_TABLES = ['settings', 'editions', 'outlines', 'local_values'];
 
-/** Shows each screen's loading or error state while the localStorage item `readFault` has that value. */
-function injectReadFault(adapter: LokiJSAdapter): void {
-  const queryRows = adapter.unsafeQueryRaw.bind(adapter);
-  adapter.unsafeQueryRaw = (query, callback) => {
+type Read<Value> = (query: SerializedQuery, callback: ResultCallback<Value>) => void;
+
+function wrapWithFault<Value>(read: Read<Value>): Read<Value> {
+  return (query, callback) => {
     const fault = localStorage.getItem('readFault');
-    if (!fault || STARTUP_TABLES.includes(query.table)) queryRows(query, callback);
+    if (!fault || STARTUP_TABLES.includes(query.table)) read(query, callback);
     else if (fault === 'error') callback({ error: new Error(`Injected fault in table ${query.table}`) });
   };
+}
+
+/** Shows each screen's loading or error state while the localStorage item `readFault` has that value. */
+function injectReadFault(adapter: LokiJSAdapter): void {
+  adapter.unsafeQueryRaw = wrapWithFault(adapter.unsafeQueryRaw.bind(adapter));
+  adapter.count = wrapWithFault(adapter.count.bind(adapter));
 }
 
 export function createBrowserAdapter(options: DatabaseOptions): LokiJSAdapter {

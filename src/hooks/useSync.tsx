@@ -31,7 +31,7 @@ function useExpiryNotice(status: AccountLink['status'] | undefined): void {
   const previousStatus = useRef(status);
   useEffect(() => {
     if (status === 'expired' && previousStatus.current === 'signedIn')
-      showToast({ message: t('account.expired'), icon: 'cloud-off' });
+      showToast({ message: t('account.expiredNotice'), icon: 'cloud-off' });
     previousStatus.current = status;
   }, [status, showToast, t]);
 }

@@ -57,7 +57,8 @@ export function ChapterGrid({
               <AppText variant="subheading" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE.fixed}>
                 {formatNumber(chapter)}
               </AppText>
-              {isRead && (
+              {/* The outline of the current chapter replaces the fill that marks it as read. */}
+              {isRead && isCurrent && (
                 <View style={styles.check}>
                   <Icon name="check" size="xs" color={color} />
                 </View>
