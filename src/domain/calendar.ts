@@ -1,11 +1,10 @@
 import type { Day } from 'date-fns';
 import { addMonths } from 'date-fns/addMonths';
+import { daysInWeek } from 'date-fns/constants';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 
 import { addLocalDays, listLocalDates, type LocalDate, parseLocalDate, toLocalDate } from './localDate';
-
-const DAYS_IN_WEEK = 7;
 
 /** A month is identified by its first date. */
 export function getMonthStart(localDate: LocalDate): LocalDate {
@@ -25,13 +24,13 @@ export function addLocalMonths(localDate: LocalDate, monthCount: number): LocalD
 }
 
 export function listWeekEndingOn(lastDate: LocalDate): LocalDate[] {
-  return listLocalDates(addLocalDays(lastDate, 1 - DAYS_IN_WEEK), DAYS_IN_WEEK);
+  return listLocalDates(addLocalDays(lastDate, 1 - daysInWeek), daysInWeek);
 }
 
 /** Returns whole weeks, so the first and the last may include dates of the adjacent months. */
 export function listMonthWeeks(monthStart: LocalDate, weekStartsOn: Day): LocalDate[][] {
   const interval = { start: parseLocalDate(monthStart), end: parseLocalDate(getMonthEnd(monthStart)) };
   return eachWeekOfInterval(interval, { weekStartsOn }).map((weekStart) =>
-    listLocalDates(toLocalDate(weekStart), DAYS_IN_WEEK),
+    listLocalDates(toLocalDate(weekStart), daysInWeek),
   );
 }

@@ -1,7 +1,7 @@
 import { appendGoalChange } from './dailyGoal';
 import type { LocalDate } from './localDate';
 import { getNextUpdatedAt, getRecordType, type RecordOf, type SyncRecord } from './records';
-import { getRecordText, type TextRecord } from './text';
+import { getRecordText, isTextRecord, type TextRecord } from './text';
 
 /** One version of a record, and the device that wrote it. */
 export interface RecordVersion {
@@ -32,13 +32,9 @@ export interface MergeResult {
 
 type SettingsRecord = RecordOf<'settings'>;
 
-function getText(record: SyncRecord): string | null {
-  return record.type === 'reflection' || record.type === 'note' ? getRecordText(record) : null;
-}
-
 function findLosingText(winner: SyncRecord, loser: SyncRecord): LosingText | null {
-  if (loser.type !== 'reflection' && loser.type !== 'note') return null;
-  if (getRecordText(loser) === getText(winner)) return null;
+  if (!isTextRecord(loser)) return null;
+  if (isTextRecord(winner) && getRecordText(winner) === getRecordText(loser)) return null;
   return { record: loser, isDeleted: winner.deletedAt !== null || loser.deletedAt !== null };
 }
 

@@ -1,10 +1,21 @@
 import { MAX_TEXT_LENGTH } from '@/constants/limits';
 
-import { createKeyedId, type Note, type RecordContents, type Reflection } from './records';
+import {
+  createKeyedId,
+  type Note,
+  type RecordContents,
+  type Reflection,
+  type SyncRecord,
+  type TextVersion,
+} from './records';
 
 export type TextRecord = Reflection | Note;
 
-export function getRecordText(record: TextRecord): string {
+export function isTextRecord(record: SyncRecord): record is TextRecord {
+  return record.type === 'reflection' || record.type === 'note';
+}
+
+export function getRecordText(record: TextRecord | TextVersion): string {
   return record.type === 'reflection' ? record.answer : record.text;
 }
 

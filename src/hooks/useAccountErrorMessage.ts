@@ -1,10 +1,9 @@
+import { secondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/services/api/sendRequest';
 
 import { useIsOnline } from './useIsOnline';
-
-const SECONDS_PER_MINUTE = 60;
 
 /** Explains the failure of an account action to the reader. Returns null for no `error`. */
 export function useAccountErrorMessage(error: Error | null): string | null {
@@ -21,7 +20,7 @@ export function useAccountErrorMessage(error: Error | null): string | null {
       return t('account.expired');
     case 'rate_limited':
       return t('account.errors.rateLimited', {
-        count: Math.ceil((error.retryAfterSeconds ?? SECONDS_PER_MINUTE) / SECONDS_PER_MINUTE),
+        count: Math.ceil((error.retryAfterSeconds ?? secondsInMinute) / secondsInMinute),
       });
     default:
       return t(isOnline ? 'account.errors.unavailable' : 'account.errors.offline');

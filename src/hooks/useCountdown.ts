@@ -1,8 +1,7 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 
 import { useServices } from './useServices';
-
-const SECOND_MS = 1000;
 
 /** Returns the whole seconds left until `endTime`. It reads the clock, since timers pause in the background. */
 export function useCountdown(endTime: number): number {
@@ -12,9 +11,9 @@ export function useCountdown(endTime: number): number {
 
   useEffect(() => {
     if (!isRunning) return;
-    const timer = setInterval(() => setNow(clock.now()), SECOND_MS);
+    const timer = setInterval(() => setNow(clock.now()), millisecondsInSecond);
     return () => clearInterval(timer);
   }, [clock, isRunning]);
 
-  return Math.max(0, Math.ceil((endTime - now) / SECOND_MS));
+  return Math.max(0, Math.ceil((endTime - now) / millisecondsInSecond));
 }

@@ -9,6 +9,7 @@ import { useMemo } from 'react';
 
 import type { DocumentKey } from '@/database/documents';
 import type { DataSource } from '@/database/Store';
+import type { Page } from '@/domain/page';
 import type { Services } from '@/services/Services';
 
 import { useServices } from './useServices';
@@ -40,12 +41,6 @@ export function useStoreQuery<Data>(
 
 export function useDocument<Value>(key: DocumentKey<Value>): UseQueryResult<Value> {
   return useStoreQuery([key.table, key.id], [key.table], ({ store }) => store.getDocument(key));
-}
-
-export interface Page<Item, Cursor> {
-  items: Item[];
-  /** Null on the last page. */
-  nextCursor: Cursor | null;
 }
 
 export interface PagedList<Item> {

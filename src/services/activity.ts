@@ -1,6 +1,7 @@
 import { PAGE_SIZE } from '@/constants/limits';
 import { type ActivityRecord, listActivityRecords } from '@/database/libraryQueries';
 import { type LocalDate, toLocalDate } from '@/domain/localDate';
+import type { Page } from '@/domain/page';
 import { isReadOfChapter } from '@/domain/readChapters';
 import type { ChapterRead } from '@/domain/records';
 import type { Anchor } from '@/domain/scripture';
@@ -67,7 +68,7 @@ export async function listActivityDays(
   services: Services,
   active: ActiveEdition,
   endDate: LocalDate | null,
-): Promise<{ items: ActivityDay[]; nextCursor: LocalDate | null }> {
+): Promise<Page<ActivityDay, LocalDate>> {
   const { records } = services.store;
   const newestRecords = await listActivityRecords(records, { endDate, limitPerType: PAGE_SIZE });
   const firstDate = newestRecords.map(getActivityDate).sort().at(-PAGE_SIZE);

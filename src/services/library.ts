@@ -2,6 +2,7 @@ import { Q } from '@nozbe/watermelondb';
 
 import { PAGE_SIZE } from '@/constants/limits';
 import { type CreationCursor, selectPageAfter } from '@/database/libraryQueries';
+import type { Page } from '@/domain/page';
 import type { Favorite, Highlight, HighlightColor, Note } from '@/domain/records';
 import { toVerseKey } from '@/domain/scripture';
 
@@ -9,10 +10,7 @@ import type { ActiveEdition } from './activeEdition';
 import { type Located, locateAnchors } from './passages';
 import type { Services } from './Services';
 
-interface LibraryPage<Item> {
-  items: Item[];
-  nextCursor: CreationCursor | null;
-}
+type LibraryPage<Item> = Page<Item, CreationCursor>;
 
 /** One printed verse. It has several `records` where the edition merges canonical verses. */
 export interface SavedVerse extends Located<Favorite | Highlight> {

@@ -2,12 +2,22 @@ import { MIN_DAILY_GOAL } from '@/constants/limits';
 import { defineLocalValue } from '@/database/documents';
 import { type Appearance, DEFAULT_APPEARANCE } from '@/domain/appearance';
 import { appendGoalChange } from '@/domain/dailyGoal';
-import { DEFAULT_EDITION_IDS, resolveLanguage } from '@/domain/language';
+import { DEFAULT_EDITION_IDS, type Language, resolveLanguage } from '@/domain/language';
 import { getSettingsId, type Settings } from '@/domain/records';
 
 import { getToday, type Services } from './Services';
 
 export const APPEARANCE = defineLocalValue<Appearance>('appearance', DEFAULT_APPEARANCE);
+
+export function createDefaultSettings(uiLanguage: Language): Settings {
+  return {
+    uiLanguage,
+    editionId: DEFAULT_EDITION_IDS[uiLanguage],
+    dailyGoal: MIN_DAILY_GOAL,
+    reminderTime: null,
+    goalHistory: [],
+  };
+}
 
 /** Returns the device's defaults until the reader changes something. */
 export async function getSettings({ store, platform }: Services): Promise<Settings> {
@@ -16,14 +26,7 @@ export async function getSettings({ store, platform }: Services): Promise<Settin
     const { uiLanguage, editionId, dailyGoal, reminderTime, goalHistory } = record;
     return { uiLanguage, editionId, dailyGoal, reminderTime, goalHistory };
   }
-  const uiLanguage = resolveLanguage(platform.getLanguageTags());
-  return {
-    uiLanguage,
-    editionId: DEFAULT_EDITION_IDS[uiLanguage],
-    dailyGoal: MIN_DAILY_GOAL,
-    reminderTime: null,
-    goalHistory: [],
-  };
+  return createDefaultSettings(resolveLanguage(platform.getLanguageTags()));
 }
 
 export function updateSettings(

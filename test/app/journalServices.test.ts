@@ -26,8 +26,6 @@ async function listDeleted(device) {
   return (await listDeletedItems(device.services, await device.getActiveEdition())).map(({ item }) => item);
 }
 
-const getText = (item) => item.answer ?? item.text;
-
 describe('saveDraft', () => {
   it('keeps no version of text that the reader edited', async () => {
     const device = await createDevice();
@@ -192,7 +190,7 @@ it('keeps every text reachable through any sequence of concurrent saves, deletes
 
       const reachableTexts = [
         ...(await device.listRecords('reflection')).map(getRecordText),
-        ...[...(await listVersions(device)), ...(await listDeleted(device))].map(getText),
+        ...[...(await listVersions(device)), ...(await listDeleted(device))].map(getRecordText),
       ];
       const savedTexts = new Set(sequence.filter(([name]) => name === 'save').map(([, text]) => text));
       expect(reachableTexts.sort()).toEqual([...savedTexts].sort());

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PAGE_SIZE } from '@/constants/limits';
 import { RECORD_TYPES } from '@/database/recordTables';
 import { getRecordType, type SyncRecord } from '@/domain/records';
-import { getRecordText } from '@/domain/text';
+import { getRecordText, isTextRecord } from '@/domain/text';
 import { useOpenTextRecord } from '@/hooks/useOpenAnchor';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import { listRefusedRecords } from '@/services/sync/pendingRecords';
@@ -28,8 +28,7 @@ function RefusedRow({ record }: { record: SyncRecord }): ReactNode {
   const navigation = useNavigation();
   const openTextRecord = useOpenTextRecord();
   const title = t(`account.refused.types.${getRecordType(record)}`);
-  if (record.type !== 'reflection' && record.type !== 'note')
-    return <Row icon="alert-circle" tone="accent" title={title} />;
+  if (!isTextRecord(record)) return <Row icon="alert-circle" tone="accent" title={title} />;
 
   const openRecord = (): void =>
     record.deletedAt === null ? openTextRecord(record) : navigation.navigate('RecentlyDeleted');

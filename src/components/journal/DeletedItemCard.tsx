@@ -46,11 +46,7 @@ export function DeletedItemCard({ deletedItem, onRestore, onDiscard }: DeletedIt
           </AppText>
         </View>
       </View>
-      <TextPreview
-        text={item.type === 'textVersion' ? item.text : getRecordText(item)}
-        lineCount={PREVIEW_LINE_COUNT}
-        color="text"
-      />
+      <TextPreview text={getRecordText(item)} lineCount={PREVIEW_LINE_COUNT} color="text" />
       <View style={styles.footer}>
         <Pill
           icon={daysLeft === null ? 'copy' : 'clock'}

@@ -1,3 +1,4 @@
+import { monthsInYear } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,12 +15,11 @@ import { DayGrid } from './DayGrid';
 
 /** The same for every month, so that the buttons stay on one line or the next while the month changes. */
 const MIN_TITLE_WIDTH = scaleSize(132);
-const MONTHS_IN_YEAR = 12;
 const STEPS = [
-  { name: 'previousYear', icon: 'chevrons-left', monthCount: -MONTHS_IN_YEAR },
+  { name: 'previousYear', icon: 'chevrons-left', monthCount: -monthsInYear },
   { name: 'previousMonth', icon: 'chevron-left', monthCount: -1 },
   { name: 'nextMonth', icon: 'chevron-right', monthCount: 1 },
-  { name: 'nextYear', icon: 'chevrons-right', monthCount: MONTHS_IN_YEAR },
+  { name: 'nextYear', icon: 'chevrons-right', monthCount: monthsInYear },
 ] as const;
 
 interface MonthCalendarProps {
@@ -34,7 +34,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
   const { monthStart, firstMonth, lastMonth, answeredDates, onChangeMonth } = props;
   const { t } = useTranslation();
   const { formatDate, firstWeekday } = useFormatters();
-  const hasYearSteps = addLocalMonths(firstMonth, MONTHS_IN_YEAR) <= lastMonth;
+  const hasYearSteps = addLocalMonths(firstMonth, monthsInYear) <= lastMonth;
 
   function getTargetMonth(monthCount: number): LocalDate {
     const month = addLocalMonths(monthStart, monthCount);

@@ -1,12 +1,12 @@
 import { Q } from '@nozbe/watermelondb';
 
-import { MIN_DAILY_GOAL } from '@/constants/limits';
 import { RECORD_TABLES, RECORD_TYPES } from '@/database/recordTables';
+import { splitIntoBatches } from '@/domain/batches';
 import { getSettingsId } from '@/domain/records';
 
 import { RECENT_SEARCHES } from '../search/recentSearches';
 import type { Services } from '../Services';
-import { getSettings } from '../settings';
+import { createDefaultSettings, getSettings } from '../settings';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import { ACCOUNT_LINK } from './session';
 
@@ -17,8 +17,8 @@ const PERSONAL_TABLES = [...RECORD_TYPES.map((type) => RECORD_TABLES[type].name)
 export async function resetSyncState({ store }: Services): Promise<void> {
   for (const type of RECORD_TYPES) {
     const ids = await store.rows.fetchIds(RECORD_TABLES[type].name, Q.where('base_sequence', Q.gt(0)));
-    for (let start = 0; start < ids.length; start += RESET_BATCH_SIZE) {
-      const isInBatch = Q.where('id', Q.oneOf(ids.slice(start, start + RESET_BATCH_SIZE)));
+    for (const batchIds of splitIntoBatches(ids, RESET_BATCH_SIZE)) {
+      const isInBatch = Q.where('id', Q.oneOf(batchIds));
       await store.transact(async (transaction) => {
         for (const stored of await store.records.listStored(type, isInBatch))
           transaction.putStoredRecord({ ...stored, needsPush: true, baseSequence: 0 });
@@ -44,11 +44,8 @@ export async function eraseLocalRecords(services: Services): Promise<void> {
         id: getSettingsId(),
         updatedAt: transaction.now,
         deletedAt: null,
-        uiLanguage,
+        ...createDefaultSettings(uiLanguage),
         editionId,
-        dailyGoal: MIN_DAILY_GOAL,
-        reminderTime: null,
-        goalHistory: [],
       },
       needsPush: true,
       baseSequence: 0,

@@ -4,6 +4,7 @@ import type { StoredRecord } from '@/database/recordRows';
 import { RECORD_TYPES } from '@/database/recordTables';
 import type { Transaction } from '@/database/Transaction';
 import { type Backup, BackupError, MAX_BACKUP_BYTES, parseBackup } from '@/domain/backupFile';
+import { splitIntoBatches } from '@/domain/batches';
 import { type ContentRecord, getSettingsId, type RecordType, type SyncRecord } from '@/domain/records';
 import {
   findSettingsOffer,
@@ -14,7 +15,7 @@ import {
   type SettingsChanges,
   type SettingsOffer,
 } from '@/domain/restore';
-import { describeTextVersion, getRecordText, type TextRecord } from '@/domain/text';
+import { describeTextVersion, getRecordText, isTextRecord } from '@/domain/text';
 import type { PickedFile } from '@/platform/PlatformServices';
 
 import { recordAllMilestones } from '../milestones';
@@ -54,9 +55,7 @@ export async function readBackup(file: PickedFile): Promise<Backup> {
 function* iterateBatches(backup: Backup): Generator<RecordBatch> {
   for (const type of new Set<RecordType>(['textVersion', ...RECORD_TYPES])) {
     const records = backup.records.filter((record) => record.type === type);
-    for (let start = 0; start < records.length; start += BATCH_SIZE) {
-      yield { type, records: records.slice(start, start + BATCH_SIZE) };
-    }
+    for (const batch of splitIntoBatches(records, BATCH_SIZE)) yield { type, records: batch };
   }
 }
 
@@ -95,10 +94,6 @@ export async function getSettingsOffer({ store }: Services, backup: Backup): Pro
   const settings = backup.records.find((record) => record.type === 'settings');
   const local = await store.records.findLive('settings', getSettingsId());
   return settings && local ? findSettingsOffer(settings, local) : null;
-}
-
-function isTextRecord(record: SyncRecord): record is TextRecord {
-  return record.type === 'reflection' || record.type === 'note';
 }
 
 /** Moves text that the backup replaces to Recently deleted. */

@@ -4,6 +4,7 @@ import { PAGE_SIZE } from '@/constants/limits';
 import { whereDateBetween } from '@/database/queries';
 import { getMonthEnd, getMonthStart, getYearStart } from '@/domain/calendar';
 import type { LocalDate } from '@/domain/localDate';
+import type { Page } from '@/domain/page';
 import { createKeyedId, type Reflection } from '@/domain/records';
 
 import type { ActiveEdition } from '../activeEdition';
@@ -49,7 +50,7 @@ export async function getJournalPage(
   services: Services,
   active: ActiveEdition,
   cursor: LocalDate | null,
-): Promise<{ items: JournalEntry[]; nextCursor: LocalDate | null }> {
+): Promise<Page<JournalEntry, LocalDate>> {
   const cursorClauses = cursor === null ? [] : [Q.where('local_date', Q.lt(cursor))];
   const entries = await listEntries(services, active, ...cursorClauses, Q.take(PAGE_SIZE));
   const dates = entries.map(({ reflection }) => reflection.item.localDate);

@@ -3,7 +3,13 @@ import { Q } from '@nozbe/watermelondb';
 import type { Transaction } from '@/database/Transaction';
 import type { Draft } from '@/domain/draft';
 import type { TextVersion } from '@/domain/records';
-import { describeTextVersion, findTextProblem, getRecordText, type TextRecord } from '@/domain/text';
+import {
+  describeTextVersion,
+  findTextProblem,
+  getRecordText,
+  isTextRecord,
+  type TextRecord,
+} from '@/domain/text';
 import { getTextSubject, type TextSubject } from '@/domain/textSubject';
 
 import type { Services } from '../Services';
@@ -16,7 +22,7 @@ export async function findTextRecord(
   id: string,
 ): Promise<TextRecord | null> {
   const record = (await store.records.findStored(type, id))?.record;
-  return record?.type === 'reflection' || record?.type === 'note' ? record : null;
+  return record && isTextRecord(record) ? record : null;
 }
 
 /** The text of a live record becomes an "Other version"; that of a deleted one stays in Recently deleted. */

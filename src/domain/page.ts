@@ -1,0 +1,5 @@
+export interface Page<Item, Cursor> {
+  items: Item[];
+  /** Null on the last page. */
+  nextCursor: Cursor | null;
+}
