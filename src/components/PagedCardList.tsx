@@ -6,8 +6,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/design';
 import type { PagedList } from '@/hooks/useStoreQuery';
 
-import { Banner } from './Banner';
 import { ErrorState } from './ErrorState';
+import { RetryBanner } from './RetryBanner';
 import { useListContentStyle } from './Screen';
 import { SkeletonList } from './Skeleton';
 
@@ -61,13 +61,7 @@ export function PagedCardList<Item>({
         renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
         ListHeaderComponent={isEmpty ? null : header}
         ListFooterComponent={
-          isError && !isEmpty ? (
-            <Banner
-              tone="error"
-              message={t('common.loadFailedMessage')}
-              action={{ label: t('common.retry'), onPress: retry }}
-            />
-          ) : null
+          isError && !isEmpty ? <RetryBanner message={t('common.loadFailedMessage')} onRetry={retry} /> : null
         }
         maintainVisibleContentPosition={POSITION_MAINTENANCE}
         onEndReached={loadMore}

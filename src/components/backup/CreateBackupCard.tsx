@@ -10,8 +10,8 @@ import { createStyleHook } from '@/hooks/useTheme';
 import { countRecords } from '@/services/backup/createBackup';
 
 import { AppText } from '../AppText';
-import { Banner } from '../Banner';
 import { Button } from '../Button';
+import { RetryBanner } from '../RetryBanner';
 import { Skeleton } from '../Skeleton';
 import { BackupCard } from './BackupCard';
 import { RecordCountList } from './RecordCountList';
@@ -24,10 +24,7 @@ function BackupContents(): ReactNode {
   const { data, isError, refetch } = useStoreQuery(['recordCounts'], LISTED_TYPES, (services) =>
     countRecords(services, LISTED_TYPES),
   );
-  if (isError) {
-    const action = { label: t('common.retry'), onPress: () => void refetch() };
-    return <Banner tone="error" message={t('device.backup.countFailed')} action={action} />;
-  }
+  if (isError) return <RetryBanner message={t('device.backup.countFailed')} onRetry={refetch} />;
   return (
     <View aria-busy={!data} style={styles.contents}>
       {data ? <RecordCountList counts={data} /> : LISTED_TYPES.map((type) => <Skeleton key={type} />)}

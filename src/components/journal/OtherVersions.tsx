@@ -15,11 +15,11 @@ import { keepVersion, listOtherVersions } from '@/services/journal/textRecords';
 import { locateAnchors } from '@/services/passages';
 
 import { AppText } from '../AppText';
-import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Pill } from '../Pill';
 import { ProseText } from '../ProseText';
+import { RetryBanner } from '../RetryBanner';
 import { QuestionText } from './QuestionText';
 
 interface OtherVersionsProps {
@@ -51,10 +51,7 @@ export function OtherVersions({ record, hasUnsavedChanges = false, onKept }: Oth
     onKept?.();
   }
 
-  if (isError) {
-    const action = { label: t('common.retry'), onPress: () => void refetch() };
-    return <Banner tone="error" message={t('journal.versions.loadFailed')} action={action} />;
-  }
+  if (isError) return <RetryBanner message={t('journal.versions.loadFailed')} onRetry={refetch} />;
   return data?.map(({ item: version, reference }) => (
     <Card key={version.id} style={styles.card}>
       <View style={[styles.row, styles.heading]}>
