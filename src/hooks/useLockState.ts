@@ -29,7 +29,7 @@ export function useLockState(): LockState {
   const isPrompting = useRef(false);
   const openDialogCount = useRef(0);
   /** Set from locking until the next foreground. `dialogOpenedAt` is null unless a system dialog caused it. */
-  const absence = useRef<{ dialogOpenedAt: number | null } | null>(
+  const backgroundPeriod = useRef<{ dialogOpenedAt: number | null } | null>(
     isAppLockEnabled ? { dialogOpenedAt: null } : null,
   );
   const isLocked = isAppLockEnabled && needsUnlock;
@@ -44,18 +44,20 @@ export function useLockState(): LockState {
 
   function handleBackground(): void {
     // Android's passcode prompt is another activity. Prompting again after it would never end.
-    if (!isAppLockEnabled || isPrompting.current || absence.current) return;
-    absence.current = { dialogOpenedAt: openDialogCount.current > 0 && !isLocked ? clock.now() : null };
+    if (!isAppLockEnabled || isPrompting.current || backgroundPeriod.current) return;
+    backgroundPeriod.current = {
+      dialogOpenedAt: openDialogCount.current > 0 && !isLocked ? clock.now() : null,
+    };
     setNeedsUnlock(true);
   }
 
   function handleForeground(): void {
-    if (!absence.current) return;
-    const { dialogOpenedAt } = absence.current;
-    absence.current = null;
-    const isBrief =
+    if (!backgroundPeriod.current) return;
+    const { dialogOpenedAt } = backgroundPeriod.current;
+    backgroundPeriod.current = null;
+    const isWithinTimeout =
       dialogOpenedAt !== null && Math.abs(clock.now() - dialogOpenedAt) < SYSTEM_DIALOG_TIMEOUT_MS;
-    if (isBrief) setNeedsUnlock(false);
+    if (isWithinTimeout) setNeedsUnlock(false);
     else requestUnlock();
   }
 

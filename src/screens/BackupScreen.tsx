@@ -9,8 +9,8 @@ import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { ScrollScreen } from '@/components/Screen';
 import { MAX_BACKUP_BYTES } from '@/domain/backupFile';
+import { type PickProblem, useBackupPicker } from '@/hooks/useBackupPicker';
 import { useFormatters } from '@/hooks/useFormatters';
-import { type PickProblem, useBackupPicker } from '@/hooks/useRestore';
 import type { StackScreenProps } from '@/navigation/routes';
 
 function ProblemBanner({ problem }: { problem: PickProblem }): ReactNode {

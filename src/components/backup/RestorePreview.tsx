@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/design';
+import type { BackupPreview } from '@/hooks/useBackupPicker';
 import { useFormatters } from '@/hooks/useFormatters';
-import { type BackupPreview, useRestore } from '@/hooks/useRestore';
+import { useRestore } from '@/hooks/useRestore';
 
 import { Banner } from '../Banner';
 import { Button } from '../Button';
@@ -38,7 +39,7 @@ export function RestorePreview({
   const actions = LISTED_ACTIONS.filter((action) => sumCounts(summary[action]) > 0);
   const deletedCount = sumCounts(summary.undelete);
   const settingsChanges = shouldRestoreSettings ? settingsOffer?.changes : undefined;
-  const changesText = [summary.update, summary.remove].some(({ reflection, note }) => reflection ?? note);
+  const hasTextChanges = [summary.update, summary.remove].some(({ reflection, note }) => reflection ?? note);
 
   if (actions.length === 0 && deletedCount === 0 && !settingsOffer) {
     return (
@@ -96,7 +97,7 @@ export function RestorePreview({
           </View>
         </RowGroup>
       ))}
-      {changesText && <Banner message={t('device.restore.replacedText')} />}
+      {hasTextChanges && <Banner message={t('device.restore.replacedText')} />}
       {deletedCount > 0 && (
         <RowGroup title={t('device.restore.deletedSince')}>
           <Row
