@@ -5,6 +5,8 @@ import type { ChapterRef } from '@/domain/scripture';
 export interface Reference extends ChapterRef {
   verse?: number | null;
   lastVerse?: number;
+  /** The second of two printed chapters that divide one canonical chapter. */
+  lastChapter?: number;
 }
 
 /** These write "Johannes 3,16.18" where the others write "John 3:16,18". */
@@ -40,8 +42,12 @@ export function formatChapters(bookId: string, chapters: readonly number[], lang
 }
 
 /** "John 3" or "John 3:16". A psalm's title, which is verse 0, is cited as the psalm. */
-export function formatReference({ verse, lastVerse, ...chapter }: Reference, language: Language): string {
-  if (!verse) return formatChapters(chapter.bookId, [chapter.chapter], language);
+export function formatReference(
+  { verse, lastVerse, lastChapter, ...chapter }: Reference,
+  language: Language,
+): string {
+  if (!verse)
+    return formatChapters(chapter.bookId, [chapter.chapter, lastChapter ?? chapter.chapter], language);
   const verses = Array.from({ length: (lastVerse ?? verse) - verse + 1 }, (_, offset) => verse + offset);
   return formatVerses(chapter, verses, language);
 }

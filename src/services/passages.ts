@@ -1,4 +1,4 @@
-import { findPrintedChapter, findPrintedChapters } from '@/domain/outline';
+import { findPrintedChapter, findPrintedChapters, getCanonicalChapter, type Outline } from '@/domain/outline';
 import {
   type Anchor,
   type Chapter,
@@ -66,7 +66,19 @@ export interface Located<Item> {
   /** Null for a chapter, and for a verse that no installed edition has. */
   passage: Passage | null;
   /** The printed numbers, or the canonical ones when no installed edition has the anchor. */
-  reference: Anchor & { lastVerse?: number };
+  reference: Anchor & { lastVerse?: number; lastChapter?: number };
+}
+
+/** Cites both printed chapters where the edition divides the canonical one, since they share their notes. */
+function findChapterReference(outline: Outline, anchor: Anchor): Located<unknown>['reference'] | undefined {
+  const printed = findPrintedChapter(outline, anchor);
+  if (!printed) return undefined;
+  const [first, second] = findPrintedChapters(outline, anchor).filter(
+    (chapter) => getCanonicalChapter(chapter).chapter === anchor.chapter,
+  );
+  const numbers =
+    first && second ? { chapter: first.chapter, lastChapter: second.chapter } : { chapter: printed.chapter };
+  return { bookId: printed.bookId, ...numbers, verse: null };
 }
 
 async function locateInEdition<Item extends Anchor>(
@@ -82,11 +94,8 @@ async function locateInEdition<Item extends Anchor>(
     return passage ? [{ item, passage, reference: passage }] : [];
   });
   const locatedChapters = items.flatMap((item) => {
-    const printed = item.verse === null ? findPrintedChapter(outline, item) : undefined;
-    if (!printed) return [];
-    return [
-      { item, passage: null, reference: { bookId: printed.bookId, chapter: printed.chapter, verse: null } },
-    ];
+    const reference = item.verse === null ? findChapterReference(outline, item) : undefined;
+    return reference ? [{ item, passage: null, reference }] : [];
   });
   return [...locatedVerses, ...locatedChapters];
 }

@@ -1,12 +1,20 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { installPack } from '@/services/editions/installPack';
 import { updateSettings } from '@/services/settings';
 
-import { addFavorite } from '../factories';
+import { addFavorite, addNote } from '../factories';
 import { launchApp, press } from '../launchApp';
 import { createPack } from '../packs';
-import { findChapter, layOutChapter, scrollToVerse, switchEdition, waitForPositions } from '../readerDriver';
+import {
+  findChapter,
+  layOutChapter,
+  scrollToVerse,
+  selectVerse,
+  switchEdition,
+  waitForPositions,
+  waitForRecords,
+} from '../readerDriver';
 import { createDevice } from '../testDevice';
 
 /** `verses` holds each verse's text, followed by its canonical references where they differ. */
@@ -84,6 +92,30 @@ it('keeps the chapter on screen when the edition changes after it was opened fro
   await switchEdition(/^King James/);
 
   expect(await screen.findByRole('button', { name: /^1 The word that Isaiah/ })).toBeOnTheScreen();
+});
+
+it('anchors a note to the selected verse, although it begins with the end of the verse before', async () => {
+  const device = await createDeviceWithDividedVerses();
+  await launchApp(device, 'read/GAL/2');
+  await selectVerse(3);
+  await press('Note');
+
+  fireEvent.changeText(await screen.findByLabelText('Your note'), 'Sow well');
+  await press('Save');
+
+  await waitForRecords(device, 'note', [{ bookId: 'GAL', chapter: 2, verse: 3 }]);
+});
+
+it.each([
+  [116, 'Psalm 114–115'],
+  [10, 'Psalm 9'],
+])('cites a note on KJV Psalm %d as DRA %s', async (chapter, reference) => {
+  const device = await createDevice({ editionIds: ['en-dra'] });
+  await addNote(device, { bookId: 'PSA', chapter, verse: null });
+
+  await launchApp(device, 'library?segment=notes');
+
+  expect(await screen.findByText(reference)).toBeOnTheScreen();
 });
 
 describe('a saved verse that is divided between two chapters', () => {

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { type AnnotatedChapter, listCanonicalRefs, listVerseNotes } from '@/domain/annotatedChapter';
+import { type AnnotatedChapter, listVerseNotes } from '@/domain/annotatedChapter';
 import type { AdjacentChapters, ReaderTarget } from '@/domain/readerTarget';
 import type { Note } from '@/domain/records';
-import type { Anchor } from '@/domain/scripture';
+import { type Anchor, getPrimaryRef } from '@/domain/scripture';
 import type { UserScroll } from '@/domain/ScrollTracker';
 import type { ReaderLocation } from '@/hooks/useReaderLocation';
 import { useReadMarking } from '@/hooks/useReadMarking';
@@ -83,7 +83,7 @@ export function ChapterView(props: ChapterViewProps): ReactNode {
           chapter={chapter}
           verses={selectedVerses}
           onOpenNotes={() =>
-            props.onOpenNotes(listCanonicalRefs(chapter, selectedVerses)[0]!, listVerseNotes(selectedVerses))
+            props.onOpenNotes(getPrimaryRef(chapter, selectedVerses[0]!), listVerseNotes(selectedVerses))
           }
           onHeightChange={setSheetHeight}
           onClose={selection.clearSelection}
