@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import fontFiles from './src/constants/fontFiles.json';
 
 const APPLICATION_ID = 'com.dailybiblejournal.app';
 const BUILD_NUMBER = 1;
@@ -95,6 +96,8 @@ export default function createConfig(): ExpoConfig {
       './plugins/withKnownRegions.ts',
       '@bacons/apple-targets',
       '@react-native-community/datetimepicker',
+      '@react-native-vector-icons/feather',
+      ['expo-font', { fonts: Object.values(fontFiles) }],
       ['expo-local-authentication', { faceIDPermission: FACE_ID_DESCRIPTIONS.en }],
       // supportsRTL and forcesRTL stay unset: either one overwrites I18nManager.forceRTL on each launch.
       ['expo-localization', { supportedLocales: Object.keys(FACE_ID_DESCRIPTIONS) }],

@@ -9,6 +9,7 @@ import { browserServices } from './preview/browserServices';
 import { imitatePhone } from './preview/imitatePhone';
 import { loadDemo } from './preview/loadDemo';
 import { PreviewFrame } from './preview/PreviewFrame';
+import { registerFonts } from './preview/registerFonts';
 
 const direction = browserServices.layoutDirection.current;
 
@@ -21,6 +22,7 @@ function PreviewApp(): ReactNode {
   );
 }
 
+registerFonts(direction);
 const parameters = new URLSearchParams(location.search);
 if (location.pathname === '/preview') {
   registerRootComponent(PreviewFrame);

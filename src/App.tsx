@@ -1,19 +1,15 @@
-import { useFonts } from 'expo-font';
 import { type ReactNode, useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { BackgroundTasks } from '@/components/app/BackgroundTasks';
+import { DailyPromptPrefetch } from '@/components/app/DailyPromptPrefetch';
+import { DeviceProviders } from '@/components/app/DeviceProviders';
 import { RecoveryBoundary } from '@/components/app/RecoveryBoundary';
 import { AppLockGate } from '@/components/lock/AppLockGate';
 import { ToastProvider } from '@/components/ToastProvider';
-import { FONT_SOURCES } from '@/constants/fonts';
 import { resolveLanguage } from '@/domain/language';
 import { EditionDownloadsProvider } from '@/hooks/useEditionDownloads';
 import { LocalizationProvider } from '@/hooks/useFormatters';
 import { useInterfaceLanguage } from '@/hooks/useInterfaceLanguage';
-import { LayoutDirectionProvider } from '@/hooks/useLayoutDirection';
 import { PreferencesProvider, usePreferences } from '@/hooks/usePreferences';
 import { ServicesProvider } from '@/hooks/useServices';
 import { SyncProvider } from '@/hooks/useSync';
@@ -21,6 +17,7 @@ import { ThemeProvider } from '@/hooks/useTheme';
 import { TodayProvider } from '@/hooks/useToday';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { PlatformServices } from '@/platform/PlatformServices';
+import { RecoveryScreen } from '@/screens/RecoveryScreen';
 
 interface AppProps {
   services: PlatformServices;
@@ -29,14 +26,10 @@ interface AppProps {
 }
 
 /** The part of the app that uses the reader's own language and theme. */
-function PersonalizedApp({
-  services,
-  onReady,
-  areFontsSettled,
-}: AppProps & { areFontsSettled: boolean }): ReactNode {
+function PersonalizedApp({ services, onReady }: AppProps): ReactNode {
   const { appearance } = usePreferences();
   const language = useInterfaceLanguage();
-  const isReady = areFontsSettled && language !== null;
+  const isReady = language !== null;
 
   useEffect(() => {
     if (isReady) onReady?.();
@@ -51,7 +44,7 @@ function PersonalizedApp({
             <EditionDownloadsProvider>
               <SyncProvider>
                 <AppLockGate>
-                  <RecoveryBoundary>
+                  <RecoveryBoundary renderFallback={(retry) => <RecoveryScreen onRetry={retry} />}>
                     <BackgroundTasks />
                     <RootNavigator />
                   </RecoveryBoundary>
@@ -66,29 +59,25 @@ function PersonalizedApp({
 }
 
 export function App({ services, onReady }: AppProps): ReactNode {
-  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  // The device's language is all that is known when the database fails to open.
+  const renderRecovery = (retry: () => void): ReactNode => (
+    <DeviceProviders platform={services}>
+      <LocalizationProvider platform={services} language={resolveLanguage(services.getLanguageTags())}>
+        <RecoveryScreen onShown={onReady} onRetry={retry} />
+      </LocalizationProvider>
+    </DeviceProviders>
+  );
+  // ServicesProvider comes first, so that the database opens on its own thread while the rest mounts.
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <LayoutDirectionProvider direction={services.layoutDirection.current}>
-            {/* The device's language is all that is known when the database fails to open. */}
-            <LocalizationProvider platform={services} language={resolveLanguage(services.getLanguageTags())}>
-              <RecoveryBoundary onShown={onReady}>
-                <ServicesProvider platform={services}>
-                  <PreferencesProvider>
-                    <PersonalizedApp
-                      services={services}
-                      onReady={onReady}
-                      areFontsSettled={areFontsLoaded || fontError !== null}
-                    />
-                  </PreferencesProvider>
-                </ServicesProvider>
-              </RecoveryBoundary>
-            </LocalizationProvider>
-          </LayoutDirectionProvider>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <RecoveryBoundary renderFallback={renderRecovery}>
+      <ServicesProvider platform={services}>
+        <DailyPromptPrefetch />
+        <DeviceProviders platform={services}>
+          <PreferencesProvider>
+            <PersonalizedApp services={services} onReady={onReady} />
+          </PreferencesProvider>
+        </DeviceProviders>
+      </ServicesProvider>
+    </RecoveryBoundary>
   );
 }

@@ -1,7 +1,6 @@
-import { useFonts } from 'expo-font';
 import { type CSSProperties, type ReactNode, useSyncExternalStore } from 'react';
 
-import { FONT_FAMILY, FONT_SOURCES } from '@/constants/fonts';
+import { FONT_FAMILY } from '@/constants/fonts';
 import { toLocalDate } from '@/domain/localDate';
 import type { WidgetSnapshot } from '@/domain/widgetSnapshot';
 
@@ -105,7 +104,6 @@ function Widget({
 
 export function WidgetPreview(): ReactNode {
   // A phone's system serif has the Arabic letters that a computer's may lack.
-  useFonts(FONT_SOURCES);
   const json = useSyncExternalStore(subscribeToStorage, () => localStorage.getItem(WIDGET_SNAPSHOT_KEY));
   const snapshot = json === null ? null : (JSON.parse(json) as WidgetSnapshot);
   return (

@@ -2,6 +2,7 @@ import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import type { SerializedQuery } from '@nozbe/watermelondb/Query';
 import type { ResultCallback } from '@nozbe/watermelondb/utils/fp/Result';
 
+import { CHAPTER_SEARCH_TABLE } from '@/database/schema';
 import type { DatabaseOptions } from '@/platform/PlatformServices';
 
 export const DATABASE_NAME = 'daily-bible-journal';
@@ -35,6 +36,8 @@ export function createBrowserAdapter(options: DatabaseOptions): LokiJSAdapter {
     useIncrementalIndexedDB: true,
     // The browser may drop a save that starts while the page unloads, so little must be left for that one.
     extraLokiOptions: { autosaveInterval: 50 },
+    // LokiJS otherwise parses every table at launch, where SQLite reads only the rows of a query.
+    extraIncrementalIDBOptions: { lazyCollections: [CHAPTER_SEARCH_TABLE] },
   });
   injectReadFault(currentAdapter);
   return currentAdapter;

@@ -1,4 +1,4 @@
-import { Feather, type FeatherIconName } from '@react-native-vector-icons/feather';
+import { Feather, type FeatherIconName } from '@react-native-vector-icons/feather/static';
 import type { ReactNode } from 'react';
 
 import type { ColorRole } from '@/constants/colors';

@@ -29,7 +29,7 @@ describe('getProseFont', () => {
   it('uses Amiri with a line height of 2 for right-to-left text', () => {
     const { fontFamily, fontSize = 0, lineHeight } = getProseFont({ direction: 'rtl', variant: 'reader' });
 
-    expect({ fontFamily, lineHeight }).toEqual({ fontFamily: 'Amiri_400Regular', lineHeight: fontSize * 2 });
+    expect({ fontFamily, lineHeight }).toEqual({ fontFamily: 'Amiri-Regular', lineHeight: fontSize * 2 });
   });
 });
 

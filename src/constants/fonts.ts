@@ -1,44 +1,35 @@
-import { Amiri_400Regular } from '@expo-google-fonts/amiri/400Regular';
-import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
-import { Literata_400Regular_Italic } from '@expo-google-fonts/literata/400Regular_Italic';
-import { Literata_600SemiBold } from '@expo-google-fonts/literata/600SemiBold';
-import { NotoSansArabic_400Regular } from '@expo-google-fonts/noto-sans-arabic/400Regular';
-import { NotoSansArabic_500Medium } from '@expo-google-fonts/noto-sans-arabic/500Medium';
-import { NotoSansArabic_600SemiBold } from '@expo-google-fonts/noto-sans-arabic/600SemiBold';
-import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
-import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
-import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
+import { Platform } from 'react-native';
 
-/** The argument of `useFonts`. Each weight is imported by subpath so that the bundle holds no other. */
-export const FONT_SOURCES = {
-  Amiri_400Regular,
-  Literata_400Regular,
-  Literata_400Regular_Italic,
-  Literata_600SemiBold,
-  NotoSansArabic_400Regular,
-  NotoSansArabic_500Medium,
-  NotoSansArabic_600SemiBold,
-  Poppins_400Regular,
-  Poppins_500Medium,
-  Poppins_600SemiBold,
-};
+import fontFiles from './fontFiles.json';
+
+/** The PostScript name of a font that expo-font's config plugin embeds, so that a launch loads none. */
+export type FontName = keyof typeof fontFiles;
+
+/** Android knows an embedded font by its file name, and iOS by its PostScript name. */
+export function getFontFamily(name: FontName): string {
+  return Platform.OS === 'android' ? fontFiles[name].replace(/^.*\/|\.ttf$/g, '') : name;
+}
 
 export type FontWeight = 'regular' | 'medium' | 'semibold';
 
 export const FONT_FAMILY = {
-  sans: { regular: 'Poppins_400Regular', medium: 'Poppins_500Medium', semibold: 'Poppins_600SemiBold' },
+  sans: {
+    regular: getFontFamily('Poppins-Regular'),
+    medium: getFontFamily('Poppins-Medium'),
+    semibold: getFontFamily('Poppins-SemiBold'),
+  },
   arabicSans: {
-    regular: 'NotoSansArabic_400Regular',
-    medium: 'NotoSansArabic_500Medium',
-    semibold: 'NotoSansArabic_600SemiBold',
+    regular: getFontFamily('NotoSansArabic-Regular'),
+    medium: getFontFamily('NotoSansArabic-Medium'),
+    semibold: getFontFamily('NotoSansArabic-SemiBold'),
   },
   serif: {
-    regular: 'Literata_400Regular',
-    italic: 'Literata_400Regular_Italic',
-    semibold: 'Literata_600SemiBold',
+    regular: getFontFamily('Literata-Regular'),
+    italic: getFontFamily('Literata-Italic'),
+    semibold: getFontFamily('Literata-SemiBold'),
   },
-  arabicSerif: { regular: 'Amiri_400Regular' },
-} as const satisfies Record<string, Record<string, keyof typeof FONT_SOURCES>>;
+  arabicSerif: { regular: getFontFamily('Amiri-Regular') },
+};
 
 export const TEXT_VARIANTS = {
   title: { fontSize: 20, lineHeight: 28, weight: 'semibold' },

@@ -41,6 +41,12 @@ export function EditionDownloadsProvider({ children }: { children: ReactNode }):
   return <DownloaderContext value={downloader}>{children}</DownloaderContext>;
 }
 
+/** Frees what an interrupted download or install of an earlier launch left behind. */
+export function useDownloadCleanup(): void {
+  const downloader = useDownloader();
+  useEffect(() => void downloader.enqueueCleanup(), [downloader]);
+}
+
 /** Returns the edition's running or failed download. */
 export function useDownload(editionId: string): Download | undefined {
   const downloader = useDownloader();

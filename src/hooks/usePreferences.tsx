@@ -1,3 +1,4 @@
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 
 import type { Appearance } from '@/domain/appearance';
@@ -9,7 +10,7 @@ import { APPEARANCE, getSettings } from '@/services/settings';
 
 import { createRequiredContext } from './createRequiredContext';
 import { useServices } from './useServices';
-import { useStoreQuery } from './useStoreQuery';
+import { createStoreQuery } from './useStoreQuery';
 
 interface Preferences {
   settings: Settings;
@@ -32,14 +33,17 @@ async function loadPreferences(services: Services): Promise<Preferences> {
   return { settings, appearance, isAppLockEnabled, activeEdition };
 }
 
+export function createPreferencesQuery(services: Services): UseQueryOptions<Preferences> {
+  return createStoreQuery(['preferences'], ['settings', 'editions', 'local_values'], () =>
+    loadPreferences(services),
+  );
+}
+
 /** Renders nothing, behind the splash screen, until the preferences are read. */
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactNode {
-  const { store } = useServices();
-  const { data, error } = useStoreQuery(
-    ['preferences'],
-    ['settings', 'editions', 'local_values'],
-    loadPreferences,
-  );
+  const services = useServices();
+  const { store } = services;
+  const { data, error } = useQuery(createPreferencesQuery(services));
   const activeEditionId = data?.activeEdition?.edition.id;
 
   useEffect(() => {

@@ -51,7 +51,7 @@ function convertNumbersToAscii(text: string): string {
 
 export function createFormatters(locale: Locale): Formatters {
   const { language, tag } = locale;
-  const numberFormat = new Intl.NumberFormat(tag, { maximumFractionDigits: 1 });
+  let numberFormat: Intl.NumberFormat | undefined;
   const getPercentFormat = memoize(
     (maximumFractionDigits: number) =>
       new Intl.NumberFormat(tag, { style: 'percent', maximumFractionDigits }),
@@ -62,7 +62,10 @@ export function createFormatters(locale: Locale): Formatters {
   // A kept formatter would stay in the time zone that it was made in, so it is given the wall-clock time as UTC.
   const formatWallClock = (date: Date, style: DateStyle): string =>
     convertNumbersToAscii(getDateFormat(style).format(date.getTime() - date.getTimezoneOffset() * 60_000));
-  const formatNumber = (value: number): string => convertNumbersToAscii(numberFormat.format(value));
+  function formatNumber(value: number): string {
+    numberFormat ??= new Intl.NumberFormat(tag, { maximumFractionDigits: 1 });
+    return convertNumbersToAscii(numberFormat.format(value));
+  }
 
   return {
     ...locale,

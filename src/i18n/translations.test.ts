@@ -3,7 +3,7 @@ import { LANGUAGES } from '@/domain/language';
 import { createI18n } from './createI18n';
 import { createFormatters } from './formatters';
 import { resolveLocale } from './locale';
-import { TRANSLATIONS } from './translations';
+import { TRANSLATION_LOADERS } from './translations';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 const COUNT = '{{count, number}}';
@@ -15,11 +15,11 @@ function flattenStrings(node, prefix = '') {
 }
 
 const listPlaceholders = (text) => (text.match(/{{.*?}}/g) ?? []).sort();
-const english = new Map(flattenStrings(TRANSLATIONS.en));
+const english = new Map(flattenStrings(TRANSLATION_LOADERS.en()));
 const getTranslator = (language) => createI18n(createFormatters(resolveLocale(language, [], null))).t;
 
 describe.each(LANGUAGES)('%s', (language) => {
-  const strings = flattenStrings(TRANSLATIONS[language]);
+  const strings = flattenStrings(TRANSLATION_LOADERS[language]());
 
   it('has every key, in each of its plural forms', () => {
     const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
@@ -61,7 +61,7 @@ it.each([
   ['ar', 12, 'many'],
   ['ar', 100, 'other'],
 ])('selects the %s form for %d: %s', (language, count, category) => {
-  const expected = TRANSLATIONS[language].bible[`chapterCount_${category}`].replace(COUNT, count);
+  const expected = TRANSLATION_LOADERS[language]().bible[`chapterCount_${category}`].replace(COUNT, count);
 
   expect(getTranslator(language)('bible.chapterCount', { count })).toBe(expected);
 });

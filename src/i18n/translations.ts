@@ -8,4 +8,13 @@ import fr from './locales/fr.json';
 import hr from './locales/hr.json';
 import pt from './locales/pt.json';
 
-export const TRANSLATIONS: Record<Language, typeof en> = { en, hr, ar, pt, fr, de, es };
+/** With Metro's inline requires, a language's file is evaluated only when its function is called. */
+export const TRANSLATION_LOADERS: Record<Language, () => typeof en> = {
+  en: () => en,
+  hr: () => hr,
+  ar: () => ar,
+  pt: () => pt,
+  fr: () => fr,
+  de: () => de,
+  es: () => es,
+};

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/Card';
+import { Deferred } from '@/components/Deferred';
 import { ErrorState } from '@/components/ErrorState';
 import { ActivePlanRow } from '@/components/plans/ActivePlanRow';
 import { SkeletonList } from '@/components/Skeleton';
@@ -30,7 +31,7 @@ export function TodayScreen(): ReactNode {
   const isPastFirstFrame = useDeferredValue(true, false);
   const isLoading = isPending && isPastFirstFrame;
   // The statistics read every record, so they start only once the verse is on the screen.
-  const statistics = useJournalStatistics({ enabled: prompt !== undefined });
+  const statistics = useJournalStatistics({ enabled: prompt !== undefined && isPastFirstFrame });
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <ScrollView style={styles.page}>
@@ -54,11 +55,13 @@ export function TodayScreen(): ReactNode {
           {prompt && (
             <>
               <QuestionCard prompt={prompt} />
-              <UnfinishedDrafts />
-              {prompt.reflection && <LookingBack reflection={prompt.reflection} />}
-              <Counters />
-              <ContinueReading />
-              <ActivePlanRow />
+              <Deferred>
+                <UnfinishedDrafts />
+                {prompt.reflection && <LookingBack reflection={prompt.reflection} />}
+                <Counters />
+                <ContinueReading />
+                <ActivePlanRow />
+              </Deferred>
             </>
           )}
         </View>

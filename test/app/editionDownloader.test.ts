@@ -17,6 +17,7 @@ let device, server, downloader, stopDownloader, kjv;
 function startDownloader() {
   downloader = new EditionDownloader(device.services);
   stopDownloader = downloader.start();
+  void downloader.enqueueCleanup();
 }
 
 /** Stops the downloader as a kill would, and starts the next launch's. */

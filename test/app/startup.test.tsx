@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { updateSettings } from '@/services/settings';
 
@@ -15,6 +15,15 @@ it('opens the screen that a deep link names', async () => {
   await launchApp(await createDevice(), 'journal');
 
   expect(await screen.findByRole('tab', { name: 'Journal' })).toBeSelected();
+});
+
+it('deletes a file that an abandoned download left', async () => {
+  const device = await createDevice();
+  await device.files.append('abandoned.part', new Uint8Array(1));
+
+  await launchApp(device);
+
+  await waitFor(async () => expect(await device.files.listNames()).toEqual([]));
 });
 
 it('recovers from a database that fails to open', async () => {

@@ -1,10 +1,13 @@
-import { useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { useAppStateChange } from '@/hooks/useAppStateChange';
+import { useDownloadCleanup } from '@/hooks/useEditionDownloads';
 import { useReminderSchedule } from '@/hooks/useReminder';
 import { useServices } from '@/hooks/useServices';
 import { useWidgetUpdates } from '@/hooks/useWidgetUpdates';
 import { purgeExpiredRecords } from '@/services/purge';
+
+import { Deferred } from '../Deferred';
 
 /** A failed purge is repeated on the next foreground. */
 function useRecordPurge(): void {
@@ -17,10 +20,19 @@ function useRecordPurge(): void {
   });
 }
 
-/** The work that goes on whichever screen is open. */
-export function BackgroundTasks(): null {
-  useWidgetUpdates();
+function MaintenanceTasks(): null {
   useReminderSchedule();
   useRecordPurge();
+  useDownloadCleanup();
   return null;
+}
+
+/** The work that goes on whichever screen is open. */
+export function BackgroundTasks(): ReactNode {
+  useWidgetUpdates();
+  return (
+    <Deferred>
+      <MaintenanceTasks />
+    </Deferred>
+  );
 }

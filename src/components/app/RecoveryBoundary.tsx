@@ -1,29 +1,11 @@
-import { Component, type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { ErrorState } from '../ErrorState';
-import { Header } from '../Header';
-import { ScrollScreen } from '../Screen';
+import { Component, type ReactNode } from 'react';
 
 interface RecoveryBoundaryProps {
-  /** Called when the recovery screen appears, which must also end the splash screen. */
-  onShown?: () => void;
+  renderFallback: (retry: () => void) => ReactNode;
   children: ReactNode;
 }
 
-function RecoveryScreen({ onShown, onRetry }: { onShown?: () => void; onRetry: () => void }): ReactNode {
-  const { t } = useTranslation();
-  useEffect(() => {
-    onShown?.();
-  }, [onShown]);
-  return (
-    <ScrollScreen header={<Header title={t('app.name')} />}>
-      <ErrorState title={t('app.recovery.title')} message={t('app.recovery.message')} onRetry={onRetry} />
-    </ScrollScreen>
-  );
-}
-
-/** Replaces children that fail to render with a screen that mounts them again. */
+/** Replaces children that fail to render with a fallback that can mount them again. */
 export class RecoveryBoundary extends Component<RecoveryBoundaryProps, { hasFailed: boolean }> {
   override state = { hasFailed: false };
 
@@ -33,8 +15,6 @@ export class RecoveryBoundary extends Component<RecoveryBoundaryProps, { hasFail
 
   override render(): ReactNode {
     if (!this.state.hasFailed) return this.props.children;
-    return (
-      <RecoveryScreen onShown={this.props.onShown} onRetry={() => this.setState({ hasFailed: false })} />
-    );
+    return this.props.renderFallback(() => this.setState({ hasFailed: false }));
   }
 }

@@ -40,7 +40,6 @@ export class EditionDownloader {
     });
     void this.enqueue(() => this.restoreStates());
     void this.enqueue(() => this.downloadScheduledEdition());
-    void this.enqueueCleanup();
     return () => {
       this.isRunning = false;
       unsubscribe();
@@ -90,7 +89,8 @@ export class EditionDownloader {
     return this.queue;
   }
 
-  private enqueueCleanup(): Promise<void> {
+  /** Deletes the files and chapters that no installed edition or resumable download needs. */
+  enqueueCleanup(): Promise<void> {
     return this.enqueue(async () => {
       const { store, platform } = this.services;
       const catalog = (await store.getDocument(CACHED_CATALOG)) ?? [];

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { LayoutDirectionProvider } from '@/hooks/useLayoutDirection';
+import type { PlatformServices } from '@/platform/PlatformServices';
+
+/** The providers that need nothing from the database. */
+export function DeviceProviders({
+  platform,
+  children,
+}: {
+  platform: PlatformServices;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <LayoutDirectionProvider direction={platform.layoutDirection.current}>
+            {children}
+          </LayoutDirectionProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
