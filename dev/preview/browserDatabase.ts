@@ -5,6 +5,8 @@ import type { ResultCallback } from '@nozbe/watermelondb/utils/fp/Result';
 import { CHAPTER_SEARCH_TABLE } from '@/database/schema';
 import type { DatabaseOptions } from '@/platform/PlatformServices';
 
+import { supportSelectStatements } from './selectStatements';
+
 export const DATABASE_NAME = 'daily-bible-journal';
 
 let currentAdapter: LokiJSAdapter | undefined;
@@ -39,6 +41,7 @@ export function createBrowserAdapter(options: DatabaseOptions): LokiJSAdapter {
     // LokiJS otherwise parses every table at launch, where SQLite reads only the rows of a query.
     extraIncrementalIDBOptions: { lazyCollections: [CHAPTER_SEARCH_TABLE] },
   });
+  supportSelectStatements(currentAdapter);
   injectReadFault(currentAdapter);
   return currentAdapter;
 }

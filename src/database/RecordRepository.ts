@@ -4,9 +4,15 @@ import type { RecordOf, RecordType } from '@/domain/records';
 
 import { decodeRecord, decodeStoredRecord, type StoredRecord } from './recordRows';
 import { RECORD_TABLES } from './recordTables';
-import type { RowStore } from './RowStore';
+import type { FieldSelection, RowStore } from './RowStore';
 
 const IS_LIVE = Q.where('deleted_at', null);
+
+export type FieldOf<Type extends RecordType> = keyof RecordOf<Type> & string;
+export type PartialRecord<Type extends RecordType, Field extends FieldOf<Type>> = Pick<
+  RecordOf<Type>,
+  Field
+> & { id: string };
 
 /** Reads the synced records. Clauses name columns, which are the fields in snake case. */
 export class RecordRepository {
@@ -15,6 +21,16 @@ export class RecordRepository {
   async listLive<Type extends RecordType>(type: Type, ...clauses: Q.Clause[]): Promise<RecordOf<Type>[]> {
     const rows = await this.rows.fetch(RECORD_TABLES[type].name, IS_LIVE, ...clauses);
     return rows.map((row) => decodeRecord(type, row));
+  }
+
+  /** Costs a fraction of `listLive` for each record. A `json` field is not decoded. */
+  async listLiveFields<Type extends RecordType, Field extends FieldOf<Type>>(
+    type: Type,
+    fields: readonly Field[],
+    selection: FieldSelection,
+  ): Promise<PartialRecord<Type, Field>[]> {
+    const rows = await this.rows.fetchLiveFields(RECORD_TABLES[type].name, fields, selection);
+    return rows as PartialRecord<Type, Field>[];
   }
 
   async findLive<Type extends RecordType>(type: Type, id: string): Promise<RecordOf<Type> | null> {

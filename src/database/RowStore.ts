@@ -1,5 +1,6 @@
 import { Database, type DatabaseAdapter, Model, Q } from '@nozbe/watermelondb';
 
+import { toColumnName } from './recordTables';
 import { schema } from './schema';
 
 export type ColumnValue = string | number | boolean | null;
@@ -9,6 +10,13 @@ export interface RowChange {
   id: string;
   /** Null for a removed row. */
   row: Row | null;
+}
+
+export interface FieldSelection {
+  /** The value that each of these fields must have. */
+  filter?: Record<string, string | number | null>;
+  /** One page in the order of ids. Without it, the result is unordered. */
+  page?: { afterId: string; size: number };
 }
 
 /** The puts and deletes of one transaction. Reads do not see them until it commits. */
@@ -55,6 +63,26 @@ export class RowStore {
 
   fetchByIds(table: string, ids: readonly string[]): Promise<Row[]> {
     return this.fetch(table, Q.where('id', Q.oneOf([...ids])));
+  }
+
+  /**
+   * Returns `id` and `fields` of the live rows of a record table, under the fields' names. It is SQL because
+   * WatermelonDB's other clauses send every column of every row across the native bridge.
+   */
+  fetchLiveFields(
+    table: string,
+    fields: readonly string[],
+    { filter = {}, page }: FieldSelection,
+  ): Promise<Row[]> {
+    const columns = fields.map((field) => `${toColumnName(field)} as ${field}`).join(', ');
+    const conditions = ['deletedAt', ...Object.keys(filter)].map((field) => `${toColumnName(field)} is ?`);
+    const values = [null, ...Object.values(filter)];
+    let sql = `select id, ${columns} from ${table} where ${conditions.join(' and ')}`;
+    if (page) {
+      sql += ` and id > ? order by id limit ${page.size}`;
+      values.push(page.afterId);
+    }
+    return this.fetch(table, Q.unsafeSqlQuery(sql, values));
   }
 
   fetchIds(table: string, ...clauses: Q.Clause[]): Promise<string[]> {

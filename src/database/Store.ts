@@ -1,7 +1,8 @@
 import type { DatabaseAdapter } from '@nozbe/watermelondb';
 
 import type { LocalDate } from '@/domain/localDate';
-import type { ChapterRead, RecordType } from '@/domain/records';
+import { READ_EXTENT_FIELDS, type ReadExtent } from '@/domain/readChapters';
+import type { RecordType } from '@/domain/records';
 import type { Clock } from '@/platform/PlatformServices';
 
 import { decodeDocument, type DocumentKey } from './documents';
@@ -21,8 +22,8 @@ export class Store {
   readonly rows: RowStore;
   readonly records: RecordRepository;
   readonly scripture: ScriptureRepository;
-  readonly chapterReads: LiveRecordCache<'chapterRead', ChapterRead>;
-  readonly reflectionDates: LiveRecordCache<'reflection', LocalDate>;
+  readonly chapterReads: LiveRecordCache<'chapterRead', keyof ReadExtent, ReadExtent>;
+  readonly reflectionDates: LiveRecordCache<'reflection', 'localDate', LocalDate>;
 
   constructor(
     adapter: DatabaseAdapter,
@@ -31,8 +32,20 @@ export class Store {
     this.rows = new RowStore(adapter);
     this.records = new RecordRepository(this.rows);
     this.scripture = new ScriptureRepository(this.rows);
-    this.chapterReads = new LiveRecordCache(this.rows, 'chapterRead', (read) => read);
-    this.reflectionDates = new LiveRecordCache(this.rows, 'reflection', ({ localDate }) => localDate);
+    this.chapterReads = new LiveRecordCache(
+      this.rows,
+      this.records,
+      'chapterRead',
+      READ_EXTENT_FIELDS,
+      (read) => read,
+    );
+    this.reflectionDates = new LiveRecordCache(
+      this.rows,
+      this.records,
+      'reflection',
+      ['localDate'],
+      ({ localDate }) => localDate,
+    );
   }
 
   /** Resolves once the writes are committed. Calls run one at a time and cannot nest. */

@@ -110,10 +110,14 @@ export interface FieldColumn {
   type: FieldType;
 }
 
+export function toColumnName(field: string): string {
+  return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}
+
 function listFieldColumns(type: RecordType): FieldColumn[] {
   return Object.entries<FieldType>(RECORD_TABLES[type].fields).map(([field, fieldType]) => ({
     field,
-    column: field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`),
+    column: toColumnName(field),
     type: fieldType,
   }));
 }

@@ -1,4 +1,4 @@
-import type { Favorite, Highlight, HighlightColor, Note } from './records';
+import type { HighlightColor, Note } from './records';
 import { type Chapter, getCanonicalRefs, toVerseKey, type Verse, type VerseRef } from './scripture';
 
 /** A printed verse with the annotations of all its canonical verses. */
@@ -15,8 +15,8 @@ export interface AnnotatedChapter extends Chapter {
 
 /** The records of the canonical chapters that a printed chapter holds. */
 export interface Annotations {
-  highlights: readonly Highlight[];
-  favorites: readonly Favorite[];
+  highlights: readonly (VerseRef & { color: HighlightColor })[];
+  favorites: readonly VerseRef[];
   notes: readonly Note[];
 }
 
@@ -27,7 +27,8 @@ export function annotateChapter(
   const colorsByKey = new Map(highlights.map((highlight) => [toVerseKey(highlight), highlight.color]));
   const savedKeys = new Set(favorites.map(toVerseKey));
   const verseNotes = notes.filter((note): note is Note & VerseRef => note.verse !== null);
-  const notedKeys = new Set(verseNotes.map(toVerseKey));
+  const noteKeys = verseNotes.map(toVerseKey);
+  const notedKeys = new Set(noteKeys);
   const verses = chapter.verses.map((verse) => {
     const keys = getCanonicalRefs(chapter, verse).map(toVerseKey);
     return {
@@ -35,7 +36,7 @@ export function annotateChapter(
       color: keys.map((key) => colorsByKey.get(key)).find(Boolean) ?? null,
       isSaved: keys.some((key) => savedKeys.has(key)),
       notes: keys.some((key) => notedKeys.has(key))
-        ? verseNotes.filter((note) => keys.includes(toVerseKey(note)))
+        ? verseNotes.filter((_, index) => keys.includes(noteKeys[index]!))
         : [],
     };
   });

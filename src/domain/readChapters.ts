@@ -6,6 +6,19 @@ import { toChapterKey } from './scripture';
 const LAST_COMMON_VERSES: Record<string, number> = { 'EST 10': 3 };
 const VERSE_POSITIONS_PER_CHAPTER = 1000;
 
+export const READ_EXTENT_FIELDS = [
+  'editionId',
+  'bookId',
+  'chapter',
+  'firstChapter',
+  'firstVerse',
+  'lastChapter',
+  'lastVerse',
+] as const;
+
+/** The part of a read that says what was read. */
+export type ReadExtent = Pick<ChapterRead, (typeof READ_EXTENT_FIELDS)[number]>;
+
 type Interval = [firstPosition: number, lastPosition: number];
 
 const toPosition = (chapter: number, verse: number): number => chapter * VERSE_POSITIONS_PER_CHAPTER + verse;
@@ -69,7 +82,7 @@ function isCovered(chapter: ChapterOutline, disjointIntervals: readonly Interval
 export function findReadChapters(
   editionId: string,
   outline: Outline,
-  reads: readonly ChapterRead[],
+  reads: readonly ReadExtent[],
 ): Set<string> {
   const ownKeys = new Set<string>();
   const intervalsByBook = new Map<string, Map<string, Interval>>();
@@ -97,7 +110,7 @@ export function findReadChapters(
 }
 
 /** Whether a read contributes to a printed chapter, so that marking the chapter unread must delete it. */
-export function isReadOfChapter(read: ChapterRead, editionId: string, chapter: ChapterOutline): boolean {
+export function isReadOfChapter(read: ReadExtent, editionId: string, chapter: ChapterOutline): boolean {
   if (read.bookId !== chapter.bookId) return false;
   if (read.editionId === editionId) return read.chapter === chapter.chapter;
   const intervals = [toInterval(read)];
@@ -110,7 +123,7 @@ export function isReadOfChapter(read: ChapterRead, editionId: string, chapter: C
 export function countDistinctChapters(
   editionId: string,
   outline: Outline,
-  reads: readonly ChapterRead[],
+  reads: readonly ReadExtent[],
 ): number {
   const readKeys = findReadChapters(editionId, outline, reads);
   const filledChapters = outline.chapters.filter((chapter) => readKeys.has(toChapterKey(chapter)));

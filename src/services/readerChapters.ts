@@ -1,9 +1,8 @@
-import { Q } from '@nozbe/watermelondb';
-
+import type { FieldOf, PartialRecord } from '@/database/RecordRepository';
 import { annotateChapter, type AnnotatedChapter } from '@/domain/annotatedChapter';
 import type { ChapterOutline } from '@/domain/outline';
 import { findOpeningVerse, findReaderTarget, findTargetVerse } from '@/domain/readerTarget';
-import type { RecordOf } from '@/domain/records';
+import type { Note } from '@/domain/records';
 import {
   type Anchor,
   type Chapter,
@@ -32,14 +31,22 @@ async function getChapter(
   return chapter;
 }
 
-async function listChapterRecords<Type extends 'highlight' | 'favorite' | 'note'>(
+const VERSE_FIELDS = ['bookId', 'chapter', 'verse'] as const;
+const NOTE_FIELDS = [...VERSE_FIELDS, 'text', 'createdAt', 'updatedAt'] as const;
+
+/** Selects only `fields`, because a chapter gains records every year. */
+async function listChapterRecords<
+  Type extends 'highlight' | 'favorite' | 'note',
+  Field extends FieldOf<Type>,
+>(
   { store }: Services,
   type: Type,
+  fields: readonly Field[],
   { spans }: ChapterOutline,
-): Promise<RecordOf<Type>[]> {
+): Promise<PartialRecord<Type, Field>[]> {
   const recordsBySpan = await Promise.all(
     spans.map(({ bookId, chapter }) =>
-      store.records.listLive(type, Q.where('book_id', bookId), Q.where('chapter', chapter)),
+      store.records.listLiveFields(type, fields, { filter: { bookId, chapter } }),
     ),
   );
   return recordsBySpan.flat();
@@ -50,13 +57,15 @@ export async function getAnnotatedChapter(
   edition: InstalledEdition,
   outline: ChapterOutline,
 ): Promise<AnnotatedChapter> {
-  const [chapter, highlights, favorites, notes] = await Promise.all([
+  const [chapter, highlights, favorites, partialNotes] = await Promise.all([
     getChapter(services, edition, outline),
-    listChapterRecords(services, 'highlight', outline),
-    listChapterRecords(services, 'favorite', outline),
-    listChapterRecords(services, 'note', outline),
+    listChapterRecords(services, 'highlight', [...VERSE_FIELDS, 'color'], outline),
+    listChapterRecords(services, 'favorite', VERSE_FIELDS, outline),
+    listChapterRecords(services, 'note', NOTE_FIELDS, outline),
   ]);
-  notes.sort((first, second) => second.createdAt - first.createdAt);
+  const notes = partialNotes
+    .map((note): Note => ({ ...note, type: 'note', deletedAt: null }))
+    .sort((first, second) => second.createdAt - first.createdAt);
   return annotateChapter(chapter, { highlights, favorites, notes });
 }
 
