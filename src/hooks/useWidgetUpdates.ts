@@ -2,7 +2,7 @@ import debounce from 'lodash.debounce';
 import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 
-import { WidgetUpdater } from '@/services/WidgetUpdater';
+import { WIDGET_SOURCES, WidgetUpdater } from '@/services/WidgetUpdater';
 
 import { useAppStateChange } from './useAppStateChange';
 import { useLocalization } from './useLocalization';
@@ -33,7 +33,7 @@ export function useWidgetUpdates(): void {
     if (!updater) return undefined;
     scheduleUpdate();
     const unsubscribe = services.store.subscribe((source) => {
-      if (!updater.invalidate(source)) return;
+      if (!WIDGET_SOURCES.includes(source)) return;
       scheduleUpdate();
       if (AppState.currentState === 'background') scheduleUpdate.flush();
     });

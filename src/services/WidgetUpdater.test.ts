@@ -69,7 +69,6 @@ it('updates after a save without reading a table again', async () => {
   await addReflection(device, '2027-03-10');
   const fetchRows = jest.spyOn(device.services.store.rows, 'fetch');
 
-  updater.invalidate('reflection');
   await updater.updateSnapshot();
 
   expect(fetchRows).not.toHaveBeenCalled();

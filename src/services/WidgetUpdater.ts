@@ -11,18 +11,14 @@ import { getJournalStatistics, getReadingProgress } from './statistics';
 
 const FUTURE_DAY_COUNT = 90;
 
+/** A commit to one of these changes the snapshot. */
+export const WIDGET_SOURCES: readonly DataSource[] = ['reflection', 'chapterRead'];
+
 type StreakFields = Pick<WidgetSnapshot, 'streakLabel' | 'lapsedStreakLabel' | 'streakLapseDate'>;
 
-/**
- * Writes the widget's snapshot for one date, edition and language. Each part is kept until its records
- * change, so that saving a reflection does not read years of chapter reads.
- */
+/** Writes the widget's snapshot for one date, edition and language. */
 export class WidgetUpdater {
-  private parts: {
-    verses?: Promise<WidgetVerse[]>;
-    reflection?: Promise<StreakFields>;
-    chapterRead?: Promise<string>;
-  } = {};
+  private verses: WidgetVerse[] | undefined;
   private revision = 0;
 
   constructor(
@@ -32,13 +28,6 @@ export class WidgetUpdater {
     private readonly localization: Localization,
   ) {}
 
-  /** Returns whether the snapshot depends on `source`. */
-  invalidate(source: DataSource): boolean {
-    if (source !== 'reflection' && source !== 'chapterRead') return false;
-    delete this.parts[source];
-    return true;
-  }
-
   /** Stops an update in progress from writing. */
   cancelUpdate(): void {
     this.revision += 1;
@@ -47,21 +36,17 @@ export class WidgetUpdater {
   async updateSnapshot(): Promise<void> {
     this.cancelUpdate();
     const { revision } = this;
-    try {
-      const snapshot = await this.createSnapshot();
-      if (revision === this.revision) await this.services.platform.widgetStorage.write(snapshot);
-    } catch (error) {
-      this.parts = {};
-      throw error;
-    }
+    const snapshot = await this.createSnapshot();
+    if (revision === this.revision) await this.services.platform.widgetStorage.write(snapshot);
   }
 
   private async createSnapshot(): Promise<WidgetSnapshot> {
     const [verses, streakFields, percentageLabel] = await Promise.all([
-      (this.parts.verses ??= this.listVerses()),
-      (this.parts.reflection ??= this.getStreakFields()),
-      (this.parts.chapterRead ??= this.getPercentageLabel()),
+      this.verses ?? this.listVerses(),
+      this.getStreakFields(),
+      this.getPercentageLabel(),
     ]);
+    this.verses = verses;
     return {
       layoutDirection: getLanguageDirection(this.localization.formatters.language),
       verseDirection: this.active.edition.direction,
