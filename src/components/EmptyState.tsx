@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxl,
   },
-  short: { gap: SPACING.lg, paddingHorizontal: 0, paddingVertical: SPACING.md },
+  short: { gap: SPACING.lg, paddingVertical: SPACING.md },
   column: { width: '100%', maxWidth: SIZE.messageMaxWidth, gap: SPACING.sm },
   actions: { minWidth: SIZE.illustration, maxWidth: '100%', gap: SPACING.sm },
   button: { paddingHorizontal: SPACING.lg + SPACING.xs },

@@ -13,8 +13,9 @@ import { AppText, type AppTextProps } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
 
-/** Below this width the status takes a line of its own. */
+/** Below these widths the status takes a line of its own. */
 const MIN_STATUS_WIDTH = scaleSize(112);
+const MIN_ERROR_WIDTH = scaleSize(240);
 
 interface Status {
   message: string;
@@ -54,7 +55,7 @@ export function EditorFooter({
 
   return (
     <View style={styles.footer}>
-      <View style={styles.status}>
+      <View style={[styles.status, status?.color === 'error' && styles.errorStatus]}>
         {status && <Icon name={status.icon} size="xs" color={status.color} />}
         <FooterText aria-live="polite" color={status?.color} style={styles.message}>
           {status?.message}
@@ -94,6 +95,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingVertical: SPACING.xs,
   },
+  errorStatus: { flexBasis: MIN_ERROR_WIDTH },
   message: { flex: 1 },
   discard: { justifyContent: 'center' },
 });

@@ -6,7 +6,7 @@ import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 
 import { Card } from '../Card';
 
-/** The card of a DayGrid. On a small phone it covers the screen's margins, to fit seven touch targets. */
+/** The card of a DayGrid, first on its screen. On a small phone it covers the screen's margins, to fit seven touch targets. */
 export function CalendarCard({ style, ...props }: ViewProps): ReactNode {
   const isCompact = useIsCompactWidth();
   return <Card {...props} style={[styles.card, isCompact && styles.compact, style]} />;
@@ -14,5 +14,12 @@ export function CalendarCard({ style, ...props }: ViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.xs },
-  compact: { marginHorizontal: -SPACING.lg, borderRadius: 0, borderStartWidth: 0, borderEndWidth: 0 },
+  compact: {
+    marginTop: -SPACING.lg,
+    borderTopWidth: 0,
+    marginHorizontal: -SPACING.lg,
+    borderRadius: 0,
+    borderStartWidth: 0,
+    borderEndWidth: 0,
+  },
 });

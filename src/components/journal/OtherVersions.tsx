@@ -78,12 +78,14 @@ export function OtherVersions({ record, hasUnsavedChanges = false, onKept }: Oth
           label={t('journal.versions.keep')}
           isDisabled={hasUnsavedChanges}
           onPress={() => void handleKeep(version)}
+          style={styles.action}
         />
         <Button
           variant="text"
           label={t('journal.discard')}
           accessibilityLabel={t('journal.versions.discard')}
           onPress={() => void deleteWithUndo([version], t('journal.versions.discarded'))}
+          style={styles.action}
         />
       </View>
     </Card>
@@ -93,5 +95,6 @@ export function OtherVersions({ record, hasUnsavedChanges = false, onKept }: Oth
 const useStyles = createStyleHook(({ colors }) => ({
   card: { gap: SPACING.sm, borderColor: colors.accentBorder },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  action: { flexGrow: 1 },
   heading: { justifyContent: 'space-between' },
 }));
