@@ -7,6 +7,7 @@ import { after, before, test } from 'node:test';
 import { checkAndroidManifest, checkAndroidPermissions, checkAndroidResources } from './native/android';
 import { checkAutolinking } from './native/autolinking';
 import { checkModuleFunctions, checkSnapshotFields } from './native/contract';
+import { checkAndroidFonts, checkIosFonts } from './native/fonts';
 import { checkIosAppGroup, checkIosResources, checkIosTargets } from './native/ios';
 import { Project } from './native/project';
 import { checkKotlinSyntax, checkSwiftSyntax } from './native/syntax';
@@ -22,6 +23,8 @@ test('each Android resource reference resolves in each language', () => checkAnd
 test('the iOS app embeds the widget extension', () => checkIosTargets(project));
 test('the iOS app and extension share one App Group', () => checkIosAppGroup(project));
 test('each iOS color and string resolves in each language', () => checkIosResources(project));
+test('the Android app embeds each text font', () => checkAndroidFonts(project));
+test('the iOS app embeds and registers each font', () => checkIosFonts(project));
 test('the widget module and WatermelonDB autolink', () => checkAutolinking(project));
 test('the Kotlin files pass ktlint', () => checkKotlinSyntax(project));
 test('the Swift files parse', () => checkSwiftSyntax(project));

@@ -5,7 +5,7 @@ import { LANGUAGES } from '@/domain/language';
 import { assertIncludes, assertSameMembers, assertSubset, findMatches } from './assertions';
 import { MODULE_DIRECTORY, type Project, TARGET_DIRECTORY } from './project';
 
-const APP_DIRECTORY = 'ios/DailyBibleJournal';
+export const APP_DIRECTORY = 'ios/DailyBibleJournal';
 
 export function checkIosTargets(project: Project): void {
   const xcodeProject = project.readFile(`${APP_DIRECTORY}.xcodeproj/project.pbxproj`);

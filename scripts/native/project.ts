@@ -7,7 +7,15 @@ export const REPOSITORY_ROOT = path.join(__dirname, '..', '..');
 export const MODULE_DIRECTORY = 'modules/verse-widget';
 export const TARGET_DIRECTORY = 'targets/widget';
 
-const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'modules', 'plugins', 'targets'];
+const PREBUILD_INPUTS = [
+  'app.config.ts',
+  'package.json',
+  'assets',
+  'modules',
+  'plugins',
+  'src/constants/fontFiles.json',
+  'targets',
+];
 
 /** A prebuilt copy of the app. Prebuild writes into package.json and targets/, so it never runs in the repository. */
 export class Project {
