@@ -1,7 +1,7 @@
 import type { HighlightColor, Note } from './records';
-import { type Chapter, getCanonicalRefs, toVerseKey, type Verse, type VerseRef } from './scripture';
+import { type Chapter, getOwnRefs, toVerseKey, type Verse, type VerseRef } from './scripture';
 
-/** A printed verse with the annotations of all its canonical verses. */
+/** A printed verse with the annotations of its own canonical verses. */
 export interface AnnotatedVerse extends Verse {
   color: HighlightColor | null;
   isSaved: boolean;
@@ -30,7 +30,7 @@ export function annotateChapter(
   const noteKeys = verseNotes.map(toVerseKey);
   const notedKeys = new Set(noteKeys);
   const verses = chapter.verses.map((verse) => {
-    const keys = getCanonicalRefs(chapter, verse).map(toVerseKey);
+    const keys = getOwnRefs(chapter, verse).map(toVerseKey);
     return {
       ...verse,
       color: keys.map((key) => colorsByKey.get(key)).find(Boolean) ?? null,
@@ -43,9 +43,9 @@ export function annotateChapter(
   return { ...chapter, verses, notes: notes.filter(({ verse }) => verse === null) };
 }
 
-/** Returns each canonical verse of `verses` once, in their order. */
+/** Returns each own canonical verse of `verses` once, in their order. */
 export function listCanonicalRefs(chapter: Chapter, verses: readonly Verse[]): VerseRef[] {
-  const refs = verses.flatMap((verse) => getCanonicalRefs(chapter, verse));
+  const refs = verses.flatMap((verse) => getOwnRefs(chapter, verse));
   return [...new Map(refs.map((ref) => [toVerseKey(ref), ref])).values()];
 }
 

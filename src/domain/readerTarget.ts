@@ -118,13 +118,7 @@ export function findTargetVerse(
   return { index: chapter.verses.indexOf(nearest), isExact: false };
 }
 
-/** Returns the canonical verse that a printed chapter begins with. */
-export function getFirstCanonicalVerse({ spans }: ChapterOutline): VerseRef {
-  const { bookId, chapter, firstVerse } = spans[0]!;
-  return { bookId, chapter, verse: firstVerse };
-}
-
-/** Returns the first canonical verse that leads to `chapter`, which can begin with the end of the previous one's. */
+/** Returns the canonical verse that `chapter` begins with, skipping one that belongs to the previous chapter. */
 export function findOpeningVerse(outline: Outline, chapter: ChapterOutline): VerseRef {
   const firstRefs = chapter.spans.map(({ firstVerse, ...span }) =>
     toVerseRef({ ...span, verse: firstVerse }),

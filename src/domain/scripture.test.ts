@@ -1,27 +1,49 @@
-import { getPrimaryRef, toVerseKey } from './scripture';
+import { getOwnRefs, getPrimaryRef, toVerseKey } from './scripture';
 
-/** Returns the primary reference of the last verse. `refsByVerse` lists each verse's canonical `chapter:verse` keys. */
-function getLastPrimaryKey(chapterNumber, refsByVerse) {
-  const verses = refsByVerse.map((keys, index) => ({
+/** `keysByVerse` lists the canonical `chapter:verse` keys of each printed verse. */
+function createPsalm(chapter, keysByVerse) {
+  const verses = keysByVerse.map((keys, index) => ({
     verse: index + 1,
     text: 'Text',
     canonicalRefs: keys.map((key) => `PSA ${key}`),
   }));
-  return toVerseKey(getPrimaryRef({ bookId: 'PSA', chapter: chapterNumber, verses }, verses.at(-1)));
+  return { bookId: 'PSA', chapter, verses };
 }
 
-it('skips a canonical verse that began in the previous printed verse', () => {
-  expect(getLastPrimaryKey(22, [['23:1'], ['23:1', '23:2']])).toBe('PSA 23:2');
+describe('getPrimaryRef', () => {
+  const getLastPrimaryKey = (psalm) => toVerseKey(getPrimaryRef(psalm, psalm.verses.at(-1)));
+
+  it('skips a canonical verse that began in the previous printed verse', () => {
+    expect(getLastPrimaryKey(createPsalm(22, [['23:1'], ['23:1', '23:2']]))).toBe('PSA 23:2');
+  });
+
+  it('skips a canonical verse that began in the previous chapter', () => {
+    expect(getLastPrimaryKey(createPsalm(14, [['13:22', '14:1']]))).toBe('PSA 14:1');
+  });
+
+  it('takes the first of the canonical verses that a printed verse merges', () => {
+    expect(getLastPrimaryKey(createPsalm(22, [['23:1', '23:2']]))).toBe('PSA 23:1');
+  });
+
+  it('gives both parts of a split verse the same reference', () => {
+    expect(getLastPrimaryKey(createPsalm(22, [['23:1'], ['23:1']]))).toBe('PSA 23:1');
+  });
 });
 
-it('skips a canonical verse that began in the previous chapter', () => {
-  expect(getLastPrimaryKey(14, [['13:22', '14:1']])).toBe('PSA 14:1');
-});
+describe('getOwnRefs', () => {
+  const listOwnKeys = (psalm) => psalm.verses.map((verse) => getOwnRefs(psalm, verse).map(toVerseKey));
 
-it('takes the first of the canonical verses that a printed verse merges', () => {
-  expect(getLastPrimaryKey(22, [['23:1', '23:2']])).toBe('PSA 23:1');
-});
+  it.each([
+    ['previous', [['23:1'], ['23:1', '23:2']]],
+    ['next', [['23:1', '23:2'], ['23:2']]],
+  ])('omits a clause of the %s verse', (_, keysByVerse) => {
+    expect(listOwnKeys(createPsalm(22, keysByVerse))).toEqual([['PSA 23:1'], ['PSA 23:2']]);
+  });
 
-it('gives both parts of a split verse the same reference', () => {
-  expect(getLastPrimaryKey(22, [['23:1'], ['23:1']])).toBe('PSA 23:1');
+  it('keeps every canonical verse that a printed verse merges', () => {
+    expect(listOwnKeys(createPsalm(22, [['23:1', '23:2'], ['23:3']]))).toEqual([
+      ['PSA 23:1', 'PSA 23:2'],
+      ['PSA 23:3'],
+    ]);
+  });
 });

@@ -89,6 +89,24 @@ export function getPrimaryRef(chapter: Chapter, verse: Verse): VerseRef {
   );
 }
 
+/**
+ * Returns the canonical verses whose annotations belong to a printed verse. It omits a neighbor's primary
+ * reference, of which `verse` holds only a clause. `verse` must be an element of `chapter.verses`.
+ */
+export function getOwnRefs(chapter: Chapter, verse: Verse): VerseRef[] {
+  const refs = getCanonicalRefs(chapter, verse);
+  if (refs.length === 1) return refs;
+  const index = chapter.verses.indexOf(verse);
+  const [previousKey, ownKey, nextKey] = [index - 1, index, index + 1].map((verseIndex) => {
+    const item = chapter.verses[verseIndex];
+    return item && toVerseKey(getPrimaryRef(chapter, item));
+  });
+  return refs.filter((ref) => {
+    const key = toVerseKey(ref);
+    return key === ownKey || (key !== previousKey && key !== nextKey);
+  });
+}
+
 /** Returns the chapter's printed verses that hold the canonical verse. */
 export function findPrintedVerses(chapter: Chapter, ref: VerseRef): Verse[] {
   const verseKey = toVerseKey(ref);

@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import { DAILY_ENTRIES } from '@/domain/dailyEntry';
 import { listLocalDates } from '@/domain/localDate';
-import { toVerseKey } from '@/domain/scripture';
+import { findOpeningVerse, findReaderTarget } from '@/domain/readerTarget';
+import { toChapterKey, toVerseKey } from '@/domain/scripture';
 import { THEMES } from '@/domain/themes';
 import { getDailyVerse } from '@/services/dailyVerse';
 import { installPack } from '@/services/editions/installPack';
@@ -40,19 +41,31 @@ function describeEdition(editionId, defineTests) {
         const passages = await resolvePassages(services, edition, refs);
         return refs.filter((_, index) => !passages[index]?.text).map(toVerseKey);
       },
+      getOutline: () => services.store.scripture.getOutline(edition),
       hasBook: async (bookId) => (await services.store.scripture.getOutline(edition)).books.has(bookId),
     });
   });
 }
 
 for (const editionId of FULL_EDITION_IDS) {
-  describeEdition(editionId, ({ listDailyVerses, listMissingVerseKeys }) => {
+  describeEdition(editionId, ({ listDailyVerses, listMissingVerseKeys, getOutline }) => {
     it("shows each of the 365 days its own entry's verse", async () => {
       const dailyVerses = await listDailyVerses(365);
 
       expect(dailyVerses.map(({ entry, passage }) => passage.text && toVerseKey(entry))).toEqual(
         DAILY_ENTRIES.map(toVerseKey),
       );
+    });
+
+    it('resumes each chapter in that chapter', async () => {
+      const outline = await getOutline();
+
+      const resumedKeys = outline.chapters.map((chapter) => {
+        const target = findReaderTarget(outline, findOpeningVerse(outline, chapter), false);
+        return target.status === 'found' && toChapterKey(target.chapter);
+      });
+
+      expect(resumedKeys).toEqual(outline.chapters.map(toChapterKey));
     });
 
     it('has every verse of every theme', async () => {

@@ -106,6 +106,16 @@ it('anchors a note to the selected verse, although it begins with the end of the
   await waitForRecords(device, 'note', [{ bookId: 'GAL', chapter: 2, verse: 3 }]);
 });
 
+it('highlights only the selected verse, although it begins with the end of the verse before', async () => {
+  await launchApp(await createDeviceWithDividedVerses(), 'read/GAL/2');
+  await selectVerse(3);
+
+  await press('Highlight in green');
+
+  await screen.findByLabelText(/^3 .*Highlighted in green/);
+  expect(screen.getAllByLabelText(/Highlighted in green/)).toHaveLength(1);
+});
+
 it.each([
   [116, 'Psalm 114–115'],
   [10, 'Psalm 9'],
