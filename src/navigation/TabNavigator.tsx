@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BibleScreen } from '@/screens/BibleScreen';
@@ -23,6 +24,9 @@ const ICONS = {
 
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
+  // A link can open another screen over the tabs, which then mount after that screen's first frame.
+  const isMounted = useDeferredValue(true, useIsFocused());
+  if (!isMounted) return null;
   const getOptions = (tab: keyof typeof ICONS) => ({ title: t(`app.tabs.${tab}`), tabBarIcon: ICONS[tab] });
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
