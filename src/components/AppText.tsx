@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorRole } from '@/constants/colors';
@@ -17,7 +17,7 @@ export interface AppTextProps extends TextProps {
 }
 
 /** Interface text, in the language and direction of the layout. */
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   weight,
   color = 'text',
@@ -29,4 +29,4 @@ export function AppText({
   const font = useInterfaceFont(variant, weight);
   const alignment = getTextAlignmentStyle(useLayoutDirection(), align);
   return <Text {...props} style={[font, alignment, { color: colors[color] }, style]} />;
-}
+});

@@ -1,5 +1,5 @@
 import { Feather, type FeatherIconName } from '@react-native-vector-icons/feather/static';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { ColorRole } from '@/constants/colors';
 import { ICON_SIZE } from '@/constants/design';
@@ -18,7 +18,7 @@ interface IconProps {
 }
 
 /** A decorative glyph: the enclosing control carries the accessibility label. */
-export function Icon({ name, size = 'md', color = 'text' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 'md', color = 'text' }: IconProps): ReactNode {
   const { colors } = useTheme();
   const mirrorStyle = useMirrorStyle();
   return (
@@ -30,4 +30,4 @@ export function Icon({ name, size = 'md', color = 'text' }: IconProps): ReactNod
       style={DIRECTIONAL_ICON_PATTERN.test(name) ? mirrorStyle : undefined}
     />
   );
-}
+});

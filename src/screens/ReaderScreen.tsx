@@ -112,14 +112,11 @@ export function ReaderScreen({ navigation, route }: StackScreenProps<'Reader'>):
           onClose={closeSheet}
         />
       )}
-      <Sheet
-        isVisible={sheet?.type === 'appearance'}
-        isBackdropClear
-        title={t('reader.appearance.title')}
-        onClose={closeSheet}
-      >
-        <AppearanceControls />
-      </Sheet>
+      {sheet?.type === 'appearance' && (
+        <Sheet isVisible isBackdropClear title={t('reader.appearance.title')} onClose={closeSheet}>
+          <AppearanceControls />
+        </Sheet>
+      )}
     </View>
   );
 }

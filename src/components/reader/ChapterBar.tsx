@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
@@ -62,6 +62,19 @@ function ChapterLink({ type, chapter, onPress }: ChapterLinkProps): ReactNode {
   );
 }
 
+const ScrollProgress = memo(function ScrollProgress({
+  progress,
+}: Pick<ChapterBarProps, 'progress'>): ReactNode {
+  const styles = useStyles();
+  const transformOrigin = useLayoutDirection() === 'rtl' ? 'right' : 'left';
+  const progressStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
+  return (
+    <View style={styles.track}>
+      <Animated.View style={[styles.indicator, { transformOrigin }, progressStyle]} />
+    </View>
+  );
+});
+
 export function ChapterBar({
   previous,
   next,
@@ -71,13 +84,9 @@ export function ChapterBar({
   children,
 }: ChapterBarProps): ReactNode {
   const styles = useStyles();
-  const transformOrigin = useLayoutDirection() === 'rtl' ? 'right' : 'left';
-  const progressStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
   return (
     <View style={[styles.bar, isCovered && styles.covered, { paddingBottom: useBottomInset() }]}>
-      <View style={styles.track}>
-        <Animated.View style={[styles.indicator, { transformOrigin }, progressStyle]} />
-      </View>
+      <ScrollProgress progress={progress} />
       <View style={styles.controls}>
         <View style={styles.side}>
           {previous && <ChapterLink type="previous" chapter={previous} onPress={onOpenChapter} />}

@@ -17,8 +17,21 @@ interface ChapterHeadingProps extends Pick<ViewProps, 'onLayout'> {
   onOpenNotes: () => void;
 }
 
-export function ChapterHeading({ chapter, onOpenNotes, onLayout }: ChapterHeadingProps): ReactNode {
+function NotesButton({ count, onPress }: { count: number; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
+  return (
+    <Button
+      variant="secondary"
+      isCompact
+      icon="edit-3"
+      label={t('reader.notes.chapterNoteCount', { count })}
+      onPress={onPress}
+      style={styles.noteButton}
+    />
+  );
+}
+
+export function ChapterHeading({ chapter, onOpenNotes, onLayout }: ChapterHeadingProps): ReactNode {
   const { language, formatReference } = useFormatters();
   const { direction } = useActiveEdition().edition;
   const { textScale } = usePreferences().appearance;
@@ -44,16 +57,7 @@ export function ChapterHeading({ chapter, onOpenNotes, onLayout }: ChapterHeadin
           {chapter.title}
         </ProseText>
       )}
-      {chapter.notes.length > 0 && (
-        <Button
-          variant="secondary"
-          isCompact
-          icon="edit-3"
-          label={t('reader.notes.chapterNoteCount', { count: chapter.notes.length })}
-          onPress={onOpenNotes}
-          style={styles.noteButton}
-        />
-      )}
+      {chapter.notes.length > 0 && <NotesButton count={chapter.notes.length} onPress={onOpenNotes} />}
     </View>
   );
 }

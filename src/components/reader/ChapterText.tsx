@@ -13,6 +13,7 @@ import type { VerseSelection } from '@/hooks/useVerseSelection';
 
 import { ChapterHeading } from './ChapterHeading';
 import { VerseList } from './VerseList';
+import type { VersePresentation } from './VerseRow';
 
 interface ChapterTextProps {
   chapter: AnnotatedChapter;
@@ -20,6 +21,7 @@ interface ChapterTextProps {
   target: ReaderTarget;
   shouldFlash: boolean;
   selection: VerseSelection;
+  presentation: VersePresentation;
   /** The height of the verse sheet, which the last selected verse scrolls clear of. */
   sheetHeight: number;
   progress: SharedValue<number>;
@@ -28,11 +30,18 @@ interface ChapterTextProps {
   onOpenNotes: () => void;
 }
 
+/** Tells the reader, once, that the edition lacks the verse which they asked for. */
+function SubstitutionNotice(): null {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const showNotice = useEffectEvent(() => showToast({ message: t('reader.nearestPassage'), icon: 'info' }));
+  useEffect(() => showNotice(), []);
+  return null;
+}
+
 /** The scrolling text of one visit to a chapter. */
 export function ChapterText(props: ChapterTextProps): ReactNode {
   const { chapter, target, shouldFlash, selection, sheetHeight, progress, onUserScroll } = props;
-  const { t } = useTranslation();
-  const showToast = useToast();
   const [start] = useState(() => ({ ...findTargetVerse(chapter, target), shouldFlash }));
   const scrollRef = useRef<ScrollView>(null);
   const { scrollProps, isPositioned, handleHeadingLayout, handleRowLayout, revealRow } = useVerseScroll(
@@ -50,13 +59,6 @@ export function ChapterText(props: ChapterTextProps): ReactNode {
     if (lastSelectedIndex !== undefined) revealRow(lastSelectedIndex, sheetHeight);
   }, [lastSelectedIndex, sheetHeight, revealRow]);
 
-  const explainSubstitution = useEffectEvent(() =>
-    showToast({ message: t('reader.nearestPassage'), icon: 'info' }),
-  );
-  useEffect(() => {
-    if (!start.isExact) explainSubstitution();
-  }, [start]);
-
   return (
     <ScrollView
       {...scrollProps}
@@ -65,12 +67,14 @@ export function ChapterText(props: ChapterTextProps): ReactNode {
       style={!isPositioned && styles.hidden}
       contentContainerStyle={styles.content}
     >
+      {!start.isExact && <SubstitutionNotice />}
       <ChapterHeading chapter={chapter} onOpenNotes={props.onOpenNotes} onLayout={handleHeadingLayout} />
       <VerseList
         verses={chapter.verses}
         initialIndex={start.index}
         flashedIndex={start.shouldFlash && start.isExact ? start.index : null}
         selection={selection}
+        presentation={props.presentation}
         onRowHeightChange={handleRowLayout}
         footer={props.footer}
       />

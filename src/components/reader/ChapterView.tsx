@@ -16,6 +16,7 @@ import { ChapterSwipe } from './ChapterSwipe';
 import { ChapterText } from './ChapterText';
 import { ReadButton } from './ReadButton';
 import { RereadSheet } from './RereadSheet';
+import { useVersePresentation } from './useVersePresentation';
 import { VerseSheet } from './VerseSheet';
 
 interface ChapterViewProps {
@@ -36,6 +37,7 @@ export function ChapterView(props: ChapterViewProps): ReactNode {
   const [isRereadSheetOpen, setIsRereadSheetOpen] = useState(false);
   const marking = useReadMarking(target.chapter, visitKey, props.isCovered || isRereadSheetOpen);
   const selection = useVerseSelection(visitKey);
+  const presentation = useVersePresentation();
   const [sheetHeight, setSheetHeight] = useState(0);
   const progress = useSharedValue(0);
   const selectedVerses = chapter.verses.filter((_, index) => selection.selectedIndexes.includes(index));
@@ -57,6 +59,7 @@ export function ChapterView(props: ChapterViewProps): ReactNode {
           target={target}
           shouldFlash={location.shouldFlash}
           selection={selection}
+          presentation={presentation}
           sheetHeight={sheetHeight}
           progress={progress}
           onUserScroll={handleUserScroll}

@@ -1,15 +1,10 @@
-import { type ReactNode, useDeferredValue, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { scaleSize, SIZE } from '@/constants/design';
-import { FONT_FAMILY, TEXT_VARIANTS } from '@/constants/fonts';
+import { SIZE } from '@/constants/design';
 import type { AnnotatedVerse } from '@/domain/annotatedChapter';
-import { useActiveEdition, usePreferences } from '@/hooks/usePreferences';
-import { useTheme } from '@/hooks/useTheme';
 import type { VerseSelection } from '@/hooks/useVerseSelection';
 
-import { getProseFont, getTextAlignmentStyle } from '../textStyles';
 import { type VersePresentation, VerseRow } from './VerseRow';
 
 /** Either of these fills a phone's screen at the default text size. */
@@ -23,6 +18,7 @@ interface VerseListProps {
   initialIndex: number;
   flashedIndex: number | null;
   selection: VerseSelection;
+  presentation: VersePresentation;
   onRowHeightChange: (index: number, height: number) => void;
   footer: ReactNode;
 }
@@ -35,46 +31,16 @@ function countScreenfulRows(verses: readonly AnnotatedVerse[]): number {
   return Math.min(lastIndex === -1 ? verses.length : lastIndex + 1, SCREENFUL_ROW_COUNT);
 }
 
-function useVersePresentation(): VersePresentation {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { textScale: scale, typeface } = usePreferences().appearance;
-  const { direction, language } = useActiveEdition().edition;
-  return useMemo(
-    () => ({
-      textStyle: {
-        ...getProseFont({ direction, variant: 'reader', scale, typeface }),
-        ...getTextAlignmentStyle(direction),
-        color: colors.text,
-      },
-      numberStyle: {
-        fontFamily: FONT_FAMILY.sans.semibold,
-        fontSize: scaleSize(TEXT_VARIANTS.caption.fontSize * scale),
-        color: colors.primary,
-      },
-      language,
-      labels: {
-        ...t('reader.verses.highlighted', { returnObjects: true }),
-        saved: t('reader.verses.saved'),
-        note: t('reader.verses.hasNote'),
-        selected: t('reader.verses.selected'),
-        openActions: t('reader.verses.openActions'),
-      },
-    }),
-    [t, colors, direction, language, scale, typeface],
-  );
-}
-
 /** Renders up to a screenful past `initialIndex` first, and the remaining rows and `footer` in a later frame. */
 export function VerseList({
   verses,
   initialIndex,
   flashedIndex,
   selection,
+  presentation,
   onRowHeightChange,
   footer,
 }: VerseListProps): ReactNode {
-  const presentation = useVersePresentation();
   // This space lets any verse scroll to the top. It is in the first frame too: a later correction would be
   // visible, and Android can run it before it mounts the taller content.
   const footerHeight = useWindowDimensions().height - RESERVED_HEIGHT;
