@@ -1,4 +1,4 @@
-import { I18nManager } from 'react-native';
+import { I18nManager, Platform } from 'react-native';
 
 import { detectTextDirection, getProseFont, getProseInputStyle, getTextAlignmentStyle } from './textStyles';
 
@@ -26,6 +26,15 @@ describe('getProseInputStyle', () => {
 });
 
 describe('getProseFont', () => {
+  it.each([
+    { platform: 'ios', expected: 'italic' },
+    { platform: 'android', expected: undefined },
+  ] as const)('gives italic text the fontStyle $expected on $platform', ({ platform, expected }) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+
+    expect(getProseFont({ direction: 'ltr', isItalic: true }).fontStyle).toBe(expected);
+  });
+
   it('uses Amiri with a line height of 2 for right-to-left text', () => {
     const { fontFamily, fontSize = 0, lineHeight } = getProseFont({ direction: 'rtl', variant: 'reader' });
 

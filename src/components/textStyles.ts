@@ -1,4 +1,4 @@
-import { I18nManager, type TextStyle } from 'react-native';
+import { I18nManager, Platform, type TextStyle } from 'react-native';
 
 import { scaleSize } from '@/constants/design';
 import {
@@ -87,6 +87,8 @@ export function getProseFont(options: ProseOptions): TextStyle {
   const uprightFamily = variant === 'display' ? family.semibold : family.regular;
   return {
     fontFamily: isItalic ? FONT_FAMILY.serif.italic : uprightFamily,
+    // iOS picks a family's member by style, whatever name it is given. Android would look for another file.
+    ...(isItalic && Platform.OS === 'ios' && { fontStyle: 'italic' }),
     fontSize: scaleSize(metrics.fontSize * scale),
     lineHeight: scaleSize(metrics.lineHeight * scale),
   };
