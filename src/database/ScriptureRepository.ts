@@ -1,5 +1,6 @@
 import { Q } from '@nozbe/watermelondb';
 
+import { splitIntoBatches } from '@/domain/batches';
 import { type ChapterOutline, Outline } from '@/domain/outline';
 import type { Chapter, ChapterRef, InstalledEdition } from '@/domain/scripture';
 import { normalizeSearchLines } from '@/domain/searchText';
@@ -90,9 +91,7 @@ export class ScriptureRepository {
     const isUnpublished = Q.notIn((await this.listEditions()).map(getPackKey));
     for (const table of [CHAPTER_TABLE, CHAPTER_SEARCH_TABLE]) {
       const ids = await this.rows.fetchIds(table, Q.where('pack_key', isUnpublished));
-      for (let start = 0; start < ids.length; start += DELETE_BATCH_SIZE) {
-        await this.deleteRows(table, ids.slice(start, start + DELETE_BATCH_SIZE));
-      }
+      for (const batchIds of splitIntoBatches(ids, DELETE_BATCH_SIZE)) await this.deleteRows(table, batchIds);
     }
     await this.deleteRows('outlines', await this.rows.fetchIds('outlines', Q.where('id', isUnpublished)));
   }

@@ -1,5 +1,6 @@
 import { Q } from '@nozbe/watermelondb';
 
+import { splitIntoBatches } from '@/domain/batches';
 import type { ChapterRef, InstalledEdition } from '@/domain/scripture';
 import { padSearchLines } from '@/domain/searchQuery';
 import type { TextRecord } from '@/domain/text';
@@ -34,8 +35,7 @@ export async function listIndexedVerses(
   chapters: readonly ChapterRef[],
 ): Promise<IndexedVerse[]> {
   const verses: IndexedVerse[] = [];
-  for (let start = 0; start < chapters.length; start += CHAPTER_BATCH_SIZE) {
-    const batch = chapters.slice(start, start + CHAPTER_BATCH_SIZE);
+  for (const batch of splitIntoBatches(chapters, CHAPTER_BATCH_SIZE)) {
     const ids = batch.map((chapter) => getChapterId(edition, chapter));
     const searchRows = await rows.fetchByIds(CHAPTER_SEARCH_TABLE, ids);
     const textsById = new Map(searchRows.map((row) => [row.id, row.search_text as string]));
@@ -59,8 +59,8 @@ async function listSearchableRecords(rows: RowStore, type: TextRecord['type']): 
   const table = RECORD_TABLES[type].name;
   const ids = await rows.fetchIds(table, Q.where('deleted_at', null));
   const records: SearchableRecord[] = [];
-  for (let start = 0; start < ids.length; start += RECORD_BATCH_SIZE) {
-    for (const row of await rows.fetchByIds(table, ids.slice(start, start + RECORD_BATCH_SIZE))) {
+  for (const batchIds of splitIntoBatches(ids, RECORD_BATCH_SIZE)) {
+    for (const row of await rows.fetchByIds(table, batchIds)) {
       records.push({ searchText: row.search_text as string, record: decodeRecord(type, row) });
     }
   }
