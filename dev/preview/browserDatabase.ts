@@ -27,6 +27,7 @@ function wrapWithFault<Value>(read: Read<Value>): Read<Value> {
 /** Shows each screen's loading or error state while the localStorage item `readFault` has that value. */
 function injectReadFault(adapter: LokiJSAdapter): void {
   adapter.unsafeQueryRaw = wrapWithFault(adapter.unsafeQueryRaw.bind(adapter));
+  adapter.queryIds = wrapWithFault(adapter.queryIds.bind(adapter));
   adapter.count = wrapWithFault(adapter.count.bind(adapter));
 }
 

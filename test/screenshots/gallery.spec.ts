@@ -37,6 +37,9 @@ function scaleText(fontScale) {
   function getScale(element) {
     const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
     for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+      // A limit applies within one Text, not to the other children of a component that receives it.
+      if (fiber.stateNode instanceof Element && !fiber.stateNode.matches('[dir], span, textarea, input'))
+        break;
       const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
       if (allowFontScaling === false) return 1;
       if (maxFontSizeMultiplier) return Math.min(fontScale, maxFontSizeMultiplier);

@@ -49,7 +49,7 @@ export function PlanSummary({ plan }: { plan: StartedPlan }): ReactNode {
           subtitle={t('bible.chaptersRead', { readCount, count: chapterCount })}
         />
         <View style={styles.footer}>
-          <AppText variant="bodySmall" color="textMuted">
+          <AppText variant="bodySmall" color="textMuted" style={styles.endDate}>
             {next ? t('bible.plans.endDate', { date: endDate }) : t('bible.plans.finished')}
           </AppText>
           <Button
@@ -87,5 +87,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopWidth: BORDER_WIDTH.thin,
     borderTopColor: colors.border,
   },
+  endDate: { paddingVertical: SPACING.sm },
   stopButton: { paddingHorizontal: 0 },
 }));

@@ -23,7 +23,7 @@ export function ThemeGrid(): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatters();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { edition } = useActiveEdition();
   const countsQuery = useStoreQuery(
     ['themeVerseCounts', edition.sha256],
@@ -31,6 +31,7 @@ export function ThemeGrid(): ReactNode {
     (services) => countThemeVerses(services, edition),
     { gcTime: Infinity },
   );
+  const isSingleColumn = width < 2 * CARD_WIDTH * fontScale;
   const verseCounts = countsQuery.data;
   if (!verseCounts) return <QueryFallback queries={[countsQuery]} />;
 
@@ -44,10 +45,10 @@ export function ThemeGrid(): ReactNode {
               key={id}
               label={[names[language], countLabel].join(', ')}
               onPress={() => navigation.navigate('Theme', { themeId: id })}
-              style={[styles.card, { flexBasis: CARD_WIDTH * fontScale }]}
+              style={[styles.card, isSingleColumn && styles.row, { flexBasis: CARD_WIDTH * fontScale }]}
             >
               <IconTile icon={icon} />
-              <View>
+              <View style={styles.text}>
                 <AppText variant="subheading">{names[language]}</AppText>
                 <AppText variant="caption" color="textMuted">
                   {countLabel}
@@ -65,4 +66,6 @@ const styles = StyleSheet.create({
   content: { paddingTop: SPACING.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   card: { flexGrow: 1, flexShrink: 1, minWidth: '30%', gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  text: { flexShrink: 1 },
 });

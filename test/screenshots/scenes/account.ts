@@ -58,6 +58,7 @@ export const SCENES: Scene[] = [
     await signIn(page, t);
     await clickButton(page, t('account.signOut.title'));
     await clickButton(page, t('account.signOut.keep'));
+    await page.getByRole('alert').click();
     await clickButton(page, t('account.signIn'));
     await signInUntil(page, t, 'account.otherOwner.title');
   }),

@@ -80,6 +80,7 @@ export const SCENES: Scene[] = [
         .map((record) => ({ ...record, updatedAt: record.updatedAt + 1, deletedAt: record.updatedAt + 1 }));
       await chooseFile(page, t, Buffer.from(JSON.stringify({ ...backup, records })));
       await page.getByRole('button', { name: t('device.restore.confirm'), exact: true }).click();
+      await page.getByRole('alert').click();
       await chooseFile(page, t, FROZEN_BACKUP);
       await getSwitch(page, t('device.restore.undelete', { count: 2 })).click();
     },
