@@ -19,12 +19,12 @@ type Read<Value> = (query: SerializedQuery, callback: ResultCallback<Value>) => 
 function wrapWithFault<Value>(read: Read<Value>): Read<Value> {
   return (query, callback) => {
     const fault = localStorage.getItem('readFault');
-    if (!fault || STARTUP_TABLES.includes(query.table)) read(query, callback);
-    else if (fault === 'error') callback({ error: new Error(`Injected fault in table ${query.table}`) });
+    if (!fault || (fault !== 'launch' && STARTUP_TABLES.includes(query.table))) read(query, callback);
+    else if (fault !== 'loading') callback({ error: new Error(`Injected fault in table ${query.table}`) });
   };
 }
 
-/** Shows each screen's loading or error state while the localStorage item `readFault` has that value. */
+/** The localStorage item `readFault` makes reads hang (`loading`), fail (`error`), or fail at startup (`launch`). */
 function injectReadFault(adapter: LokiJSAdapter): void {
   adapter.unsafeQueryRaw = wrapWithFault(adapter.unsafeQueryRaw.bind(adapter));
   adapter.queryIds = wrapWithFault(adapter.queryIds.bind(adapter));

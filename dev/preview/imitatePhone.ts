@@ -25,6 +25,8 @@ export function imitatePhone(): void {
     'beforeend',
     '<style>textarea { field-sizing: content } textarea, input { outline: none }</style>',
   );
+  // A nested Text in another font, such as a verse number, does not make its line taller.
+  document.head.insertAdjacentHTML('beforeend', '<style>div[dir=auto] > span { line-height: 0 }</style>');
   ignoreClicksAfterDrag();
   // The screenshots set this item to show the layouts for large text.
   const fontScale = Number(localStorage.getItem('fontScale') ?? 1);

@@ -1,5 +1,4 @@
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
@@ -8,6 +7,7 @@ import { DURATION, OPACITY, RADIUS, SIZE, SPACING } from '@/constants/design';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Card } from './Card';
+import { SkeletonGroup } from './SkeletonGroup';
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -46,15 +46,8 @@ export function SkeletonList({
   rowCount?: number;
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      aria-busy
-      style={[styles.list, style]}
-    >
+    <SkeletonGroup style={[styles.list, style]}>
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} style={styles.card}>
           <Skeleton width={SIZE.tile} height={SIZE.tile} radius={RADIUS.tile} />
@@ -65,7 +58,7 @@ export function SkeletonList({
           </View>
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -13,9 +13,8 @@ import { AppText, type AppTextProps } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
 
-/** Below these widths the status takes a line of its own. */
+/** Below this width the status takes a line of its own, as an error always does. */
 const MIN_STATUS_WIDTH = scaleSize(112);
-const MIN_ERROR_WIDTH = scaleSize(240);
 
 interface Status {
   message: string;
@@ -95,7 +94,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingVertical: SPACING.xs,
   },
-  errorStatus: { flexBasis: MIN_ERROR_WIDTH },
+  errorStatus: { flexBasis: '100%', paddingTop: SPACING.sm, paddingBottom: 0 },
   message: { flex: 1 },
   discard: { justifyContent: 'center' },
 });

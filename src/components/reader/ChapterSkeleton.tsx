@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CONTENT_COLUMN, SIZE, SPACING } from '@/constants/design';
 
 import { Skeleton } from '../Skeleton';
+import { SkeletonGroup } from '../SkeletonGroup';
 
 const LINE_WIDTHS = ['100%', '94%', '58%', '100%', '97%', '90%', '36%', '100%', '72%'] as const;
 
 export function ChapterSkeleton(): ReactNode {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} aria-busy style={styles.container}>
+    <SkeletonGroup style={styles.container}>
       <View style={styles.heading}>
         <Skeleton width={SIZE.row} height={SPACING.md} />
         <Skeleton width={SIZE.tileLarge} height={SIZE.tileLarge} />
@@ -19,7 +18,7 @@ export function ChapterSkeleton(): ReactNode {
       {LINE_WIDTHS.map((width, index) => (
         <Skeleton key={index} width={width} />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

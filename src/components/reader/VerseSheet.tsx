@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { RADIUS, scaleSize, SPACING } from '@/constants/design';
+import { MAX_FONT_SCALE, RADIUS, scaleSize, SPACING } from '@/constants/design';
 import type { AnnotatedChapter, AnnotatedVerse } from '@/domain/annotatedChapter';
 import { HIGHLIGHT_COLORS } from '@/domain/records';
 import { createStyleHook, useTheme } from '@/hooks/useTheme';
@@ -38,7 +38,7 @@ function ActionButton({ icon, label, accessibilityLabel, isActive, onPress }: Ac
   return (
     <Touchable label={accessibilityLabel ?? label} onPress={onPress} style={styles.action}>
       <IconTile icon={icon} size="lg" tone={isActive ? 'solid' : 'primary'} />
-      <AppText variant="caption" align="center">
+      <AppText variant="caption" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.header}>
         {label}
       </AppText>
     </Touchable>

@@ -119,6 +119,16 @@ export const SCENES: Scene[] = [
     },
   },
   {
+    name: 'launch-failed',
+    path: '/today',
+    demo: 'empty',
+    async prepare(page, t) {
+      await page.evaluate(() => localStorage.setItem('readFault', 'launch'));
+      await page.reload();
+      await page.getByText(t('app.recovery.title')).waitFor();
+    },
+  },
+  {
     name: 'widget',
     path: '/today',
     async prepare(page) {
