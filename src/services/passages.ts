@@ -19,6 +19,19 @@ interface VersePart {
   verse: Verse;
 }
 
+function isPsalmTitle({ bookId, verse }: VerseRef): boolean {
+  return bookId === 'PSA' && verse === 0;
+}
+
+/** An edition that does not number a psalm's title prints it as the chapter's `title` or inside verse 1. */
+function findQuotedVerses(chapter: Chapter, ref: VerseRef): Verse[] {
+  const verses = findPrintedVerses(chapter, ref);
+  if (verses.length > 0 || !isPsalmTitle(ref)) return verses;
+  return chapter.title
+    ? [{ verse: 0, text: chapter.title }]
+    : findPrintedVerses(chapter, { ...ref, verse: 1 });
+}
+
 /**
  * A verse that is divided between two chapters is cited in the one with its canonical number. The part in the
  * other chapter is left out when it also holds another verse, which the citation would not cover.
@@ -47,14 +60,16 @@ export async function resolvePassages(
   refs: readonly VerseRef[],
 ): Promise<(Passage | null)[]> {
   const outline = await store.scripture.getOutline(edition);
-  const candidatesByRef = refs.map((ref) => findPrintedChapters(outline, ref));
+  const candidatesByRef = refs.map((ref) =>
+    findPrintedChapters(outline, isPsalmTitle(ref) ? { ...ref, verse: 1 } : ref),
+  );
   const chapters = await store.scripture.listChapters(edition, candidatesByRef.flat());
   const chaptersByKey = new Map(chapters.map((chapter) => [toChapterKey(chapter), chapter]));
 
   return refs.map((ref, index) => {
     const parts = candidatesByRef[index]!.flatMap((candidate) => {
       const chapter = chaptersByKey.get(toChapterKey(candidate));
-      return chapter ? findPrintedVerses(chapter, ref).map((verse) => ({ chapter, verse })) : [];
+      return chapter ? findQuotedVerses(chapter, ref).map((verse) => ({ chapter, verse })) : [];
     });
     return createPassage(edition, ref, parts);
   });

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { parseVerseKey } from '@/domain/scripture';
 import { installPack } from '@/services/editions/installPack';
+import { saveReadingPosition } from '@/services/readingPositions';
 import { updateSettings } from '@/services/settings';
 
 import { addFavorite, addNote } from '../factories';
@@ -126,6 +128,29 @@ it.each([
   await launchApp(device, 'library?segment=notes');
 
   expect(await screen.findByText(reference)).toBeOnTheScreen();
+});
+
+describe('a psalm title that only another edition numbers', () => {
+  it('is cited by the psalm number of the active edition as the reading position', async () => {
+    const device = await createDevice({ editionIds: ['en-kjv', 'en-dra'] });
+    await saveReadingPosition(device.services, 'en-dra', parseVerseKey('PSA 51:0'));
+
+    await launchApp(device);
+
+    expect(await screen.findByRole('button', { name: 'Continue reading, Psalm 51' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['en-kjv', /^To the chief Musician, A Psalm of David, when Nathan/],
+    ['fr-lsg1910', 'Verset PSA 51:1'],
+  ])('is quoted from %s when it is saved', async (editionId, text) => {
+    const device = await createDevice({ editionIds: [editionId] });
+    await addFavorite(device, 'PSA 51:0');
+
+    await launchApp(device, 'library');
+
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  });
 });
 
 describe('a saved verse that is divided between two chapters', () => {
