@@ -1,5 +1,6 @@
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
+import { useLayoutEffect, useState } from 'react';
 import { AppState, Linking } from 'react-native';
 
 import { App } from '@/App';
@@ -23,16 +24,22 @@ beforeEach(() => {
 
 export const user = userEvent.setup();
 
+/** A reload sets state, because `rerender` would start an act() scope inside that of the press which caused it. */
+function ReloadableApp({ device, onReady }) {
+  const [launch, setLaunch] = useState(() => ({ id: 0, platform: device.createPlatform() }));
+  useLayoutEffect(
+    () => device.setReloadHandler(() => setLaunch({ id: launch.id + 1, platform: device.createPlatform() })),
+    [device, launch],
+  );
+  return <App key={launch.id} services={launch.platform} onReady={onReady} />;
+}
+
 /** Renders the whole app on `device`. `path` is a deep link such as `read/JHN/3`. */
 export async function launchApp(device, path?) {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `dailybiblejournal://${path}` : null);
   AppState.currentState = 'active';
   const onReady = jest.fn();
-  let launchCount = 0;
-  const createApp = () => <App key={launchCount++} services={device.createPlatform()} onReady={onReady} />;
-  // Queries are bound to the root, which must outlast the App that a reload replaces.
-  const { rerender } = render(createApp(), { wrapper: ({ children }) => children });
-  device.onReload = () => rerender(createApp());
+  render(<ReloadableApp device={device} onReady={onReady} />);
   await waitFor(() => expect(onReady).toHaveBeenCalled());
 }
 

@@ -40,8 +40,6 @@ export class TestDevice {
   nextDirection = 'ltr';
   colorScheme = null;
   reloadCount = 0;
-  /** Set by `launchApp`. */
-  onReload = () => undefined;
 
   files = createFileStorage(new Map());
   secrets = new Map();
@@ -57,6 +55,7 @@ export class TestDevice {
 
   private connectionListeners = new Set();
   private cachedServices;
+  private onReload = () => undefined;
 
   /** A connection of the test's own. A running app is not notified of what it writes. */
   get services() {
@@ -71,6 +70,10 @@ export class TestDevice {
   setOnline(isOnline) {
     this.isOnline = isOnline;
     this.connectionListeners.forEach((listener) => listener(isOnline));
+  }
+
+  setReloadHandler(handler) {
+    this.onReload = handler;
   }
 
   async getActiveEdition() {

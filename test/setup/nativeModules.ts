@@ -7,6 +7,17 @@ import { setUpTests } from 'react-native-reanimated';
 jest.mock('@nozbe/watermelondb/adapters/sqlite/makeDispatcher/index.native.js', () =>
   jest.requireActual('@nozbe/watermelondb/adapters/sqlite/makeDispatcher/index.js'),
 );
+// The environment closes these connections after the file's last test.
+jest.mock(
+  'better-sqlite3',
+  () =>
+    class extends jest.requireActual('better-sqlite3') {
+      constructor(...parameters) {
+        super(...parameters);
+        globalThis.sqliteConnections.push(this);
+      }
+    },
+);
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
