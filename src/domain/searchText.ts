@@ -29,7 +29,8 @@ function convertDigitToAscii(digit: string): string {
 
 /** Normalizes every line of `text`, and keeps the line feeds. */
 function normalizeMultilineText(text: string): string {
-  let folded = text.normalize('NFD').toLowerCase().replace(IGNORED_CHARACTERS, '');
+  // The added line feeds let the first and last lines be trimmed like the others, without another scan.
+  let folded = `\n${text}\n`.normalize('NFD').toLowerCase().replace(IGNORED_CHARACTERS, '');
   for (const [letter, replacement] of LETTER_FOLDS) {
     folded = folded.replaceAll(letter, replacement);
   }
@@ -40,7 +41,7 @@ function normalizeMultilineText(text: string): string {
     .replace(/ {2,}/g, ' ')
     .replaceAll(' \n', '\n')
     .replaceAll('\n ', '\n')
-    .replace(/^ | $/g, '')
+    .slice(1, -1)
     .normalize('NFC');
 }
 

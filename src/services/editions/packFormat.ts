@@ -1,3 +1,4 @@
+import type JSZip from 'jszip';
 import * as v from 'valibot';
 
 import { findBook } from '@/domain/books';
@@ -5,7 +6,6 @@ import type { Chapter, Verse } from '@/domain/scripture';
 
 import { classifyErrors, DownloadError } from './DownloadError';
 import { EDITION_METADATA } from './editionMetadata';
-import { readArchiveText, type ZipArchive } from './zipArchive';
 
 const FORMAT_VERSION = 1;
 const VERSE_KEY_PATTERN = /^[0-9A-Z]{3} \d+:\d+$/;
@@ -29,11 +29,13 @@ const MANIFEST_SCHEMA = v.object({
   ),
 });
 
-async function readJson(archive: ZipArchive, path: string): Promise<unknown> {
-  return JSON.parse(await readArchiveText(archive, path));
+async function readJson(archive: JSZip, path: string): Promise<unknown> {
+  const file = archive.file(path);
+  if (!file) throw new Error(`The pack has no file ${path}`);
+  return JSON.parse(await file.async('string'));
 }
 
-export function readManifest(archive: ZipArchive): Promise<v.InferOutput<typeof MANIFEST_SCHEMA>> {
+export function readManifest(archive: JSZip): Promise<v.InferOutput<typeof MANIFEST_SCHEMA>> {
   return classifyErrors('corrupt', async () => {
     const manifest = await readJson(archive, 'manifest.json');
     // Checked first, because another format can have other fields.
@@ -62,7 +64,7 @@ function isValidChapter({ chapter, title, verses }: Chapter, index: number, chap
   );
 }
 
-export function readBook(archive: ZipArchive, book: v.InferOutput<typeof BOOK_SCHEMA>): Promise<Chapter[]> {
+export function readBook(archive: JSZip, book: v.InferOutput<typeof BOOK_SCHEMA>): Promise<Chapter[]> {
   return classifyErrors('corrupt', async () => {
     const content = (await readJson(archive, `books/${book.id}.json`)) as { chapters: Chapter[] };
     const chapters = content.chapters.map((chapter) => ({ ...chapter, bookId: book.id }));
