@@ -1,10 +1,11 @@
+import JSZip from 'jszip';
+
 import { type ChapterOutline, createChapterOutline } from '@/domain/outline';
 
 import type { Services } from '../Services';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import { classifyErrors, DownloadError, throwIfAborted } from './DownloadError';
 import { readBook, readManifest } from './packFormat';
-import { indexArchive } from './zipArchive';
 
 interface InstallOptions {
   /** The edition that the pack must hold. */
@@ -21,7 +22,9 @@ export async function installPack(
   sha256: string,
   { expectedId, signal, onProgress }: InstallOptions = {},
 ): Promise<void> {
-  const archive = await classifyErrors('corrupt', async () => indexArchive(bytes));
+  const archive = await classifyErrors('corrupt', () => JSZip.loadAsync(bytes));
+  // `loadAsync` visits every byte of the pack in one step.
+  await yieldToEventLoop();
   const { books, ...metadata } = await readManifest(archive);
   if (expectedId !== undefined && metadata.id !== expectedId) {
     throw new DownloadError('corrupt', `The pack has id=${metadata.id}, expected ${expectedId}`);
