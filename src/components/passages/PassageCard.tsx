@@ -58,8 +58,10 @@ export function PassageCard({
   const content = (
     <>
       <View style={styles.heading}>
-        <Pill label={referenceLabel} />
-        {otherEdition && <Pill tone="neutral" icon="book" label={otherEdition.abbreviation} />}
+        <View style={styles.pills}>
+          <Pill label={referenceLabel} />
+          {otherEdition && <Pill tone="neutral" icon="book" label={otherEdition.abbreviation} />}
+        </View>
         <View style={styles.details}>
           {tint && <View style={[styles.dot, { backgroundColor: colors.swatch[tint] }]} />}
           <AppText variant="caption" color="textMuted" style={styles.caption}>
@@ -119,15 +121,15 @@ const styles = StyleSheet.create({
   card: { padding: 0 },
   content: { gap: SPACING.sm, padding: SPACING.lg },
   contentAboveActions: { paddingBottom: SPACING.xs },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  details: {
-    flexGrow: 1,
-    flexShrink: 1,
+  heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: SPACING.xs + SPACING.xxs,
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
   },
+  pills: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  details: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + SPACING.xxs },
   caption: { flexShrink: 1 },
   dot: { width: ICON_SIZE.xs, height: ICON_SIZE.xs, borderRadius: RADIUS.full },
   tinted: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADIUS.pill },
