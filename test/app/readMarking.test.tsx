@@ -23,29 +23,28 @@ async function expectReadCount(device, count) {
   await waitForRecords(device, 'chapterRead', Array(count).fill({}));
 }
 
+const TICK_MS = 1000;
+const tickCallbacks = new Set();
+
+// Only the one-second interval is faked, so that a slow machine adds no seconds and other timers still run.
+beforeEach(() => {
+  const { setInterval, clearInterval } = global;
+  jest.spyOn(global, 'setInterval').mockImplementation((callback, delay) => {
+    if (delay !== TICK_MS) return setInterval(callback, delay);
+    tickCallbacks.add(callback);
+    return callback;
+  });
+  jest
+    .spyOn(global, 'clearInterval')
+    .mockImplementation((timer) => tickCallbacks.delete(timer) || clearInterval(timer));
+});
+
+afterEach(() => {
+  setInterval.mockRestore();
+  clearInterval.mockRestore();
+});
+
 describe('by time', () => {
-  const TICK_MS = 1000;
-  const tickCallbacks = new Set();
-
-  // Only the one-second interval is faked, so that a slow machine adds no seconds and other timers still run.
-  beforeEach(() => {
-    const { setInterval, clearInterval } = global;
-    jest.spyOn(global, 'setInterval').mockImplementation((callback, delay) => {
-      if (delay !== TICK_MS) return setInterval(callback, delay);
-      tickCallbacks.add(callback);
-      return callback;
-    });
-    jest
-      .spyOn(global, 'clearInterval')
-      .mockImplementation((timer) => tickCallbacks.delete(timer) || clearInterval(timer));
-  });
-
-  afterEach(() => {
-    screen.unmount();
-    setInterval.mockRestore();
-    clearInterval.mockRestore();
-  });
-
   function passSeconds(seconds) {
     return act(async () => {
       for (let second = 0; second < seconds; second += 1) tickCallbacks.forEach((callback) => callback());
