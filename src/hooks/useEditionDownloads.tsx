@@ -1,13 +1,9 @@
 import { type ReactNode, useEffect, useState, useSyncExternalStore } from 'react';
 
 import type { Language } from '@/domain/language';
-import {
-  cancelDownload,
-  changeLanguage,
-  chooseEdition,
-  deleteEdition,
-} from '@/services/editions/editionChoice';
+import { cancelDownload, chooseEdition, deleteEdition } from '@/services/editions/editionChoice';
 import { type Download, EditionDownloader } from '@/services/editions/EditionDownloader';
+import { changeLanguage } from '@/services/editions/languageChoice';
 
 import { createRequiredContext } from './createRequiredContext';
 import { useAppStateChange } from './useAppStateChange';

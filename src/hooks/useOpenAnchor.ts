@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import type { Anchor } from '@/domain/scripture';
-import type { TextRecord } from '@/domain/text';
 
 /** Returns a function that opens the Reader at an anchor, whose numbers are printed ones if it has an `editionId`. */
 export function useOpenAnchor(): (anchor: Anchor & { editionId?: string }) => void {
@@ -17,14 +16,4 @@ export function useOpenAnchor(): (anchor: Anchor & { editionId?: string }) => vo
       }),
     [navigation],
   );
-}
-
-/** Returns a function that opens a reflection, or a note in its editor. */
-export function useOpenTextRecord(): (record: TextRecord) => void {
-  const navigation = useNavigation();
-  return (record) => {
-    const { id, bookId, chapter, verse } = record;
-    if (record.type === 'reflection') navigation.navigate('Reflection', { localDate: record.localDate });
-    else navigation.navigate('NoteEditor', { bookId, chapter, ...(verse !== null && { verse }), noteId: id });
-  };
 }

@@ -18,6 +18,7 @@ import { findAdjacentChapters } from '@/domain/readerTarget';
 import type { Note } from '@/domain/records';
 import type { Anchor } from '@/domain/scripture';
 import { useAnnotatedChapter, useChapterLoader } from '@/hooks/useChapterQueries';
+import { useOpenNoteEditor } from '@/hooks/useOpenTextRecord';
 import { usePendingEditionId } from '@/hooks/usePendingEdition';
 import { useActiveEdition } from '@/hooks/usePreferences';
 import { useReaderLocation } from '@/hooks/useReaderLocation';
@@ -30,6 +31,7 @@ export function ReaderScreen({ navigation, route }: StackScreenProps<'Reader'>):
   const { outline } = useActiveEdition();
   const pendingEditionId = usePendingEditionId();
   const location = useReaderLocation(route.params);
+  const openNoteEditor = useOpenNoteEditor();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
   const openPicker = (): void => setSheet({ type: 'picker' });
@@ -49,14 +51,14 @@ export function ReaderScreen({ navigation, route }: StackScreenProps<'Reader'>):
     location.openChapter(picked);
   }
 
-  function openNoteEditor({ bookId, chapter, verse }: Anchor, noteId?: string): void {
+  function editNote(anchor: Anchor, noteId?: string): void {
     closeSheet();
-    navigation.navigate('NoteEditor', { bookId, chapter, verse: verse ?? undefined, noteId });
+    openNoteEditor(anchor, noteId);
   }
 
   function openNotes(anchor: Anchor, notes: readonly Note[]): void {
     if (notes.length > 1) setSheet({ type: 'notes', notes });
-    else openNoteEditor(notes[0] ?? anchor, notes[0]?.id);
+    else editNote(notes[0] ?? anchor, notes[0]?.id);
   }
 
   const openChapterNotes =
@@ -106,11 +108,7 @@ export function ReaderScreen({ navigation, route }: StackScreenProps<'Reader'>):
         />
       )}
       {sheet?.type === 'notes' && (
-        <NoteChooser
-          notes={sheet.notes}
-          onSelect={(note) => openNoteEditor(note, note.id)}
-          onClose={closeSheet}
-        />
+        <NoteChooser notes={sheet.notes} onSelect={(note) => editNote(note, note.id)} onClose={closeSheet} />
       )}
       {sheet?.type === 'appearance' && (
         <Sheet isVisible isBackdropClear title={t('reader.appearance.title')} onClose={closeSheet}>

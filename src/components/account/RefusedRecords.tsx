@@ -6,7 +6,7 @@ import { PAGE_SIZE } from '@/constants/limits';
 import { RECORD_TYPES } from '@/database/recordTables';
 import { getRecordType, type SyncRecord } from '@/domain/records';
 import { getRecordText, isTextRecord } from '@/domain/text';
-import { useOpenTextRecord } from '@/hooks/useOpenAnchor';
+import { useOpenTextRecord } from '@/hooks/useOpenTextRecord';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import { listRefusedRecords } from '@/services/sync/pendingRecords';
 

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/design';
 import { getRecordText } from '@/domain/text';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useOpenAnchor, useOpenTextRecord } from '@/hooks/useOpenAnchor';
+import { useOpenAnchor } from '@/hooks/useOpenAnchor';
+import { useOpenTextRecord } from '@/hooks/useOpenTextRecord';
 import type { ActivityEntry } from '@/services/activity';
 
 import { AppText } from '../AppText';

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLibraryNotes } from '@/hooks/useLibrary';
-import { useOpenAnchor, useOpenTextRecord } from '@/hooks/useOpenAnchor';
+import { useOpenAnchor } from '@/hooks/useOpenAnchor';
+import { useOpenTextRecord } from '@/hooks/useOpenTextRecord';
 import { useDeleteWithUndo } from '@/hooks/useWrite';
 
 import { Button } from '../Button';

@@ -6,7 +6,7 @@ import type { Language } from '@/domain/language';
 import type { Catalog } from '@/hooks/useCatalog';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useWrite } from '@/hooks/useWrite';
-import { changeOnboardingLanguage } from '@/services/editions/editionChoice';
+import { changeOnboardingLanguage } from '@/services/editions/languageChoice';
 import { updateSettings } from '@/services/settings';
 
 import { CatalogStatus } from '../editions/CatalogStatus';

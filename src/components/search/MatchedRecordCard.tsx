@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 
 import type { MatchedRecord } from '@/hooks/useJournalSearch';
-import { useOpenTextRecord } from '@/hooks/useOpenAnchor';
+import { useOpenTextRecord } from '@/hooks/useOpenTextRecord';
 
 import { NoteCard } from '../journal/NoteCard';
 import { ReflectionCard } from '../journal/ReflectionCard';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Draft } from '@/domain/draft';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenNoteEditor } from '@/hooks/useOpenTextRecord';
 import { getEditionsKey, useActiveEdition } from '@/hooks/usePreferences';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import { useToday } from '@/hooks/useToday';
@@ -16,6 +17,7 @@ import { RowGroup } from '../RowGroup';
 export function UnfinishedDrafts(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openNoteEditor = useOpenNoteEditor();
   const { formatDate, formatReference } = useFormatters();
   const active = useActiveEdition();
   const today = useToday();
@@ -28,11 +30,8 @@ export function UnfinishedDrafts(): ReactNode {
   );
 
   function openDraft({ id, recordId, subject }: Draft): void {
-    if (subject.type === 'reflection')
-      return navigation.navigate('Reflect', { localDate: subject.localDate });
-    const { bookId, chapter, verse } = subject;
-    const noteId = id === recordId ? recordId : undefined;
-    navigation.navigate('NoteEditor', { bookId, chapter, verse: verse ?? undefined, noteId });
+    if (subject.type === 'reflection') navigation.navigate('Reflect', { localDate: subject.localDate });
+    else openNoteEditor(subject, id === recordId ? recordId : undefined);
   }
 
   if (!data?.length) return null;

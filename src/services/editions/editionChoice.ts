@@ -1,14 +1,10 @@
 import { defineLocalValue } from '@/database/documents';
-import { findEditionForLanguage } from '@/domain/editions';
-import { DEFAULT_EDITION_IDS, type Language } from '@/domain/language';
 import { getSettingsId, type Settings } from '@/domain/records';
 
 import { getActiveEdition } from '../activeEdition';
-import { applyLayoutDirection } from '../interfaceLanguage';
 import type { Services } from '../Services';
-import { getSettings, updateSettings } from '../settings';
-import { CACHED_CATALOG } from './catalog';
-import { type EditionDownloader, SCHEDULED_EDITION_ID } from './EditionDownloader';
+import { getSettings } from '../settings';
+import type { EditionDownloader } from './EditionDownloader';
 
 /** The last edition that was chosen on this device, as opposed to one that arrived by sync. */
 const LOCALLY_CHOSEN_EDITION_ID = defineLocalValue<string | null>('locallyChosenEditionId', null);
@@ -18,7 +14,7 @@ export interface MissingEdition {
   isChosenLocally: boolean;
 }
 
-async function isInstalled({ store }: Services, editionId: string): Promise<boolean> {
+export async function isEditionInstalled({ store }: Services, editionId: string): Promise<boolean> {
   return (await store.scripture.listEditions()).some(({ id }) => id === editionId);
 }
 
@@ -32,7 +28,7 @@ export async function getMissingEdition(services: Services): Promise<MissingEdit
 }
 
 /** One commit, so that the choice is never mistaken for one that arrived by sync. */
-function saveChoice(
+export function saveEditionChoice(
   services: Services,
   changes: Pick<Settings, 'editionId'> & Partial<Pick<Settings, 'uiLanguage'>>,
 ): Promise<void> {
@@ -51,8 +47,8 @@ export async function chooseEdition(
   downloader: EditionDownloader,
   editionId: string,
 ): Promise<void> {
-  await saveChoice(services, { editionId });
-  if (!(await isInstalled(services, editionId))) void downloader.download(editionId);
+  await saveEditionChoice(services, { editionId });
+  if (!(await isEditionInstalled(services, editionId))) void downloader.download(editionId);
 }
 
 /** Cancelling the download of the chosen edition also returns the choice to the edition being read. */
@@ -65,7 +61,7 @@ export async function cancelDownload(
   const missingEdition = await getMissingEdition(services);
   if (missingEdition?.id !== editionId || !missingEdition.isChosenLocally) return;
   const active = await getActiveEdition(services, editionId);
-  if (active) await saveChoice(services, { editionId: active.edition.id });
+  if (active) await saveEditionChoice(services, { editionId: active.edition.id });
 }
 
 export async function deleteEdition(
@@ -83,42 +79,4 @@ export async function deleteEdition(
   if ((await store.getDocument(LOCALLY_CHOSEN_EDITION_ID)) === editionId) {
     await store.putDocument(LOCALLY_CHOSEN_EDITION_ID, null);
   }
-}
-
-/** Returns undefined when the server is known to offer no edition in `language`. */
-async function findEditionIdForLanguage(services: Services, language: Language): Promise<string | undefined> {
-  const active = await getActiveEdition(services, (await getSettings(services)).editionId);
-  if (active?.edition.language === language) return active.edition.id;
-  const installedEdition = findEditionForLanguage(active?.installedEditions ?? [], language);
-  if (installedEdition) return installedEdition.id;
-  const catalog = await services.store.getDocument(CACHED_CATALOG);
-  return catalog ? findEditionForLanguage(catalog, language)?.id : DEFAULT_EDITION_IDS[language];
-}
-
-/** Switches the interface and the edition. The app reloads when the layout direction changes. */
-export async function changeLanguage(
-  services: Services,
-  downloader: EditionDownloader,
-  uiLanguage: Language,
-): Promise<void> {
-  if (uiLanguage !== (await getSettings(services)).uiLanguage) {
-    const editionId = await findEditionIdForLanguage(services, uiLanguage);
-    if (editionId === undefined) {
-      await updateSettings(services, { uiLanguage });
-    } else {
-      await saveChoice(services, { uiLanguage, editionId });
-      if (!(await isInstalled(services, editionId))) {
-        await services.store.putDocument(SCHEDULED_EDITION_ID, editionId);
-      }
-    }
-  }
-  const isReloading = await applyLayoutDirection(services, uiLanguage);
-  if (!isReloading) await downloader.downloadScheduledEdition();
-}
-
-/** Like `changeLanguage`, but only proposes the edition: onboarding downloads on Continue. */
-export async function changeOnboardingLanguage(services: Services, uiLanguage: Language): Promise<void> {
-  if (uiLanguage === (await getSettings(services)).uiLanguage) return;
-  await updateSettings(services, { uiLanguage, editionId: DEFAULT_EDITION_IDS[uiLanguage] });
-  await applyLayoutDirection(services, uiLanguage);
 }
