@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTENT_COLUMN, MAX_FONT_SCALE, SIZE, SPACING } from '@/constants/design';
+import { BORDER_WIDTH, CONTENT_COLUMN, MAX_FONT_SCALE, SIZE, SPACING } from '@/constants/design';
 import { createStyleHook } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -51,8 +51,13 @@ export function Header({ title, onBack, onClose, actions, children }: HeaderProp
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
-  header: { backgroundColor: colors.header },
+const useStyles = createStyleHook(({ colors, isDark }) => ({
+  // The dark header has the color of the cards and editors that scroll below it.
+  header: {
+    backgroundColor: colors.header,
+    borderBottomWidth: isDark ? BORDER_WIDTH.thin : 0,
+    borderColor: colors.border,
+  },
   bar: {
     ...CONTENT_COLUMN,
     flexDirection: 'row',

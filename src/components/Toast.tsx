@@ -88,7 +88,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignItems: 'center',
     gap: SPACING.md,
     width: '100%',
-    maxWidth: SIZE.contentMaxWidth,
+    maxWidth: SIZE.contentMaxWidth - 2 * SPACING.lg,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.card,
     boxShadow: `0 ${SPACING.xs}px ${SPACING.lg}px ${colors.shadow}`,

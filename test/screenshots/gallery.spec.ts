@@ -27,6 +27,7 @@ const VARIANTS = {
   german320: { language: 'de', theme: 'light', viewport: SMALL_PHONE },
   tablet: { language: 'en', theme: 'light', viewport: { width: 820, height: 1180 } },
   largeText: { language: 'en', theme: 'light', viewport: PHONE, fontScale: 2 },
+  largeText320: { language: 'en', theme: 'light', viewport: SMALL_PHONE, fontScale: 2 },
 };
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const SETTLE_TIME_MS = 700;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { BORDER_WIDTH, RADIUS, SIZE, SPACING } from '@/constants/design';
 import {
@@ -18,9 +18,6 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { ProgressBar } from '../ProgressBar';
 import { CaptionedLine, ProgressCard } from './ProgressCard';
-
-/** In a narrower window, at the default text size, five columns would split long words and dates. */
-const MIN_COLUMNS_WIDTH = 600;
 
 function Medal({ milestoneId, isReached }: { milestoneId: MilestoneId; isReached: boolean }): ReactNode {
   const { formatNumber } = useFormatters();
@@ -43,10 +40,9 @@ interface MilestoneItemProps {
   milestoneId: MilestoneId;
   achievedAt: number | undefined;
   inputs: MilestoneInputs;
-  isColumn: boolean;
 }
 
-function MilestoneItem({ milestoneId, achievedAt, inputs, isColumn }: MilestoneItemProps): ReactNode {
+function MilestoneItem({ milestoneId, achievedAt, inputs }: MilestoneItemProps): ReactNode {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
   const styles = useStyles();
@@ -70,33 +66,27 @@ function MilestoneItem({ milestoneId, achievedAt, inputs, isColumn }: MilestoneI
   const isReached = date !== undefined || remainingCount === 0;
   const target = getMilestoneTarget(milestoneId, inputs.outline);
   const progress = 1 - (remainingCount ?? target) / target;
-  const align = isColumn ? 'center' : undefined;
   const name = (
-    <AppText variant="label" align={align} style={styles.name}>
+    <AppText variant="label" style={styles.name}>
       {getName()}
     </AppText>
   );
   return (
-    <View
-      accessible
-      role="listitem"
-      aria-label={[getName(), status].join(', ')}
-      style={isColumn ? styles.column : styles.row}
-    >
+    <View accessible role="listitem" aria-label={[getName(), status].join(', ')} style={styles.row}>
       <Medal milestoneId={milestoneId} isReached={isReached} />
-      <View style={isColumn ? styles.columnText : styles.rowText}>
-        {isColumn || isReached ? (
-          <View>
-            {name}
-            <AppText variant="caption" color={isReached ? 'accent' : 'textMuted'} align={align}>
-              {isColumn ? (date ?? status) : status}
-            </AppText>
-          </View>
-        ) : (
+      {isReached ? (
+        <View style={styles.text}>
+          {name}
+          <AppText variant="caption" color="accent">
+            {status}
+          </AppText>
+        </View>
+      ) : (
+        <View style={[styles.text, styles.unreached]}>
           <CaptionedLine caption={status}>{name}</CaptionedLine>
-        )}
-        {!isReached && <ProgressBar progress={progress} />}
-      </View>
+          <ProgressBar progress={progress} />
+        </View>
+      )}
     </View>
   );
 }
@@ -105,22 +95,18 @@ interface MilestonesCardProps extends MilestoneInputs {
   milestones: readonly Milestone[];
 }
 
-/** A row for each milestone on a phone, and a column for each on a tablet. */
 export function MilestonesCard({ milestones, ...inputs }: MilestonesCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const hasColumns = width / fontScale >= MIN_COLUMNS_WIDTH;
   return (
     <ProgressCard title={t('bible.progress.milestones.title')}>
-      <View role="list" style={hasColumns ? styles.columns : styles.rows}>
+      <View role="list" style={styles.rows}>
         {MILESTONE_IDS.map((milestoneId) => (
           <MilestoneItem
             key={milestoneId}
             milestoneId={milestoneId}
             achievedAt={milestones.find((milestone) => milestone.milestoneId === milestoneId)?.achievedAt}
             inputs={inputs}
-            isColumn={hasColumns}
           />
         ))}
       </View>
@@ -129,12 +115,10 @@ export function MilestonesCard({ milestones, ...inputs }: MilestonesCardProps): 
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  columns: { flexDirection: 'row', gap: SPACING.md },
-  column: { flex: 1, alignItems: 'center', gap: SPACING.sm },
-  columnText: { alignSelf: 'stretch', gap: SPACING.xs },
   rows: { gap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  rowText: { flex: 1, gap: SPACING.xs },
+  text: { flex: 1 },
+  unreached: { gap: SPACING.xs },
   name: { flexShrink: 1 },
   medal: {
     width: SIZE.tileLarge,
