@@ -25,5 +25,6 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./test/setup/nativeModules.ts'],
   testTimeout: 60_000,
-  workerIdleMemoryLimit: '1500MB',
+  // A worker retains about 25 MB for each test file, and a larger one takes too long to exit.
+  workerIdleMemoryLimit: '400MB',
 };
