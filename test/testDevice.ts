@@ -27,7 +27,7 @@ const refuseConnection = () => {
 };
 
 /** A phone: its SQLite file and platform state outlast a restart of the app. */
-export class TestDevice {
+class TestDevice {
   databasePath = path.join(databaseDirectory, `${randomUUID()}.db`);
   time = 0;
   languageTags = ['en-US'];

@@ -2,7 +2,7 @@ import { BOOKS, findBook, type Section, SECTIONS, type Testament } from './books
 import type { Outline } from './outline';
 import { toChapterKey } from './scripture';
 
-export const TESTAMENTS: readonly Testament[] = ['OT', 'NT'];
+const TESTAMENTS: readonly Testament[] = ['OT', 'NT'];
 
 export interface ChapterCounts {
   readCount: number;
