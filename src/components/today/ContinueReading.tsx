@@ -14,10 +14,10 @@ import { listReadingPositions } from '@/services/readingPositions';
 import { countChaptersReadOn } from '@/services/statistics';
 
 import { AppText } from '../AppText';
-import { Banner } from '../Banner';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
 import { ProgressRing } from '../ProgressRing';
+import { RetryBanner } from '../RetryBanner';
 import { SkeletonList } from '../Skeleton';
 import { Touchable } from '../Touchable';
 
@@ -64,10 +64,7 @@ export function ContinueReading(): ReactNode {
     { enabled: isFocused },
   );
 
-  if (isError) {
-    const action = { label: t('common.retry'), onPress: () => void refetch() };
-    return <Banner tone="error" message={t('journal.today.positionFailed')} action={action} />;
-  }
+  if (isError) return <RetryBanner message={t('journal.today.positionFailed')} onRetry={refetch} />;
   if (!data) return <SkeletonList rowCount={1} />;
 
   const { position, chapterCount } = data;

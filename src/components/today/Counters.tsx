@@ -8,8 +8,8 @@ import { useJournalStatistics, useReadingProgress } from '@/hooks/useStatistics'
 import { createStyleHook } from '@/hooks/useTheme';
 
 import { AppText } from '../AppText';
-import { Banner } from '../Banner';
 import { Card } from '../Card';
+import { RetryBanner } from '../RetryBanner';
 import { Skeleton } from '../Skeleton';
 
 interface CounterProps {
@@ -53,8 +53,7 @@ export function Counters(): ReactNode {
 
   if (journal.isError || reading.isError) {
     const retry = (): void => void Promise.all([journal.refetch(), reading.refetch()]);
-    const action = { label: t('common.retry'), onPress: retry };
-    return <Banner tone="error" message={t('journal.today.countersFailed')} action={action} />;
+    return <RetryBanner message={t('journal.today.countersFailed')} onRetry={retry} />;
   }
   return (
     <Card style={styles.card}>
