@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
-import { ACCOUNT_LINK, type AccountLink, discardUnusedToken } from '@/services/auth/session';
+import { ACCOUNT_LINK, type AccountLink } from '@/services/auth/session';
 import { IDLE_ACTIVITY, type SyncActivity, SyncScheduler } from '@/services/sync/SyncScheduler';
 
 import { createRequiredContext } from './createRequiredContext';
@@ -43,10 +43,6 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
   const signedInDeviceId = link?.status === 'signedIn' ? link.deviceId : null;
   const schedulerRef = useRef<SyncScheduler | null>(null);
   const [activity, setActivity] = useState(IDLE_ACTIVITY);
-
-  useEffect(() => {
-    discardUnusedToken(services).catch(console.warn);
-  }, [services]);
 
   useEffect(() => {
     if (signedInDeviceId === null) return;

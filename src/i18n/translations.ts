@@ -1,20 +1,14 @@
 import type { Language } from '@/domain/language';
 
-import ar from './locales/ar.json';
-import de from './locales/de.json';
-import en from './locales/en.json';
-import es from './locales/es.json';
-import fr from './locales/fr.json';
-import hr from './locales/hr.json';
-import pt from './locales/pt.json';
+import type en from './locales/en.json';
 
-/** With Metro's inline requires, a language's file is evaluated only when its function is called. */
+/** Metro evaluates every default import at once, and `require` only the language that is used. */
 export const TRANSLATION_LOADERS: Record<Language, () => typeof en> = {
-  en: () => en,
-  hr: () => hr,
-  ar: () => ar,
-  pt: () => pt,
-  fr: () => fr,
-  de: () => de,
-  es: () => es,
+  en: () => require('./locales/en.json'),
+  hr: () => require('./locales/hr.json'),
+  ar: () => require('./locales/ar.json'),
+  pt: () => require('./locales/pt.json'),
+  fr: () => require('./locales/fr.json'),
+  de: () => require('./locales/de.json'),
+  es: () => require('./locales/es.json'),
 };

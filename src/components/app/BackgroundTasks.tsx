@@ -5,6 +5,7 @@ import { useDownloadCleanup } from '@/hooks/useEditionDownloads';
 import { useReminderSchedule } from '@/hooks/useReminder';
 import { useServices } from '@/hooks/useServices';
 import { useWidgetUpdates } from '@/hooks/useWidgetUpdates';
+import { discardUnusedToken } from '@/services/auth/session';
 import { purgeExpiredRecords } from '@/services/purge';
 
 import { Deferred } from '../Deferred';
@@ -20,10 +21,18 @@ function useRecordPurge(): void {
   });
 }
 
+function useTokenCleanup(): void {
+  const services = useServices();
+  useEffect(() => {
+    discardUnusedToken(services).catch(console.warn);
+  }, [services]);
+}
+
 function MaintenanceTasks(): null {
   useReminderSchedule();
   useRecordPurge();
   useDownloadCleanup();
+  useTokenCleanup();
   return null;
 }
 

@@ -10,8 +10,11 @@ import { createStyleHook } from '@/hooks/useTheme';
 import { useToday } from '@/hooks/useToday';
 
 import { AppText } from '../AppText';
+import { Deferred } from '../Deferred';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+
+const NO_BREAK_SPACE = '\u00A0';
 
 interface StreakProps {
   /** Undefined until it has been read. */
@@ -47,12 +50,18 @@ function StreakChip({ streak }: StreakProps): ReactNode {
   );
 }
 
-/** The date has a line of its own, because a long one leaves no room for the streak beside it. */
+function TodayDate(): ReactNode {
+  return useFormatters().formatDate(useToday(), 'weekdayDayMonth');
+}
+
+/**
+ * The date has a line of its own, because a long one leaves no room for the streak beside it. Both follow the
+ * verse by a frame, because a launch's first use of Intl loads its locale data.
+ */
 export function TodayHeader({ streak }: StreakProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const date = useFormatters().formatDate(useToday(), 'weekdayDayMonth');
   return (
     <View>
       <View style={styles.bar}>
@@ -66,7 +75,9 @@ export function TodayHeader({ streak }: StreakProps): ReactNode {
           >
             {t('app.tabs.today')}
           </AppText>
-          <StreakChip streak={streak} />
+          <Deferred fallback={<View style={styles.streakSpace} />}>
+            <StreakChip streak={streak} />
+          </Deferred>
         </View>
         <IconButton
           icon="settings"
@@ -81,7 +92,9 @@ export function TodayHeader({ streak }: StreakProps): ReactNode {
         maxFontSizeMultiplier={MAX_FONT_SCALE.header}
         style={styles.date}
       >
-        {date}
+        <Deferred fallback={NO_BREAK_SPACE}>
+          <TodayDate />
+        </Deferred>
       </AppText>
     </View>
   );
@@ -102,6 +115,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   date: { alignSelf: 'flex-start', marginTop: -SPACING.xs },
   // Reserves the chip's space, so that the verse does not move when the streak arrives.
   pending: { opacity: 0 },
+  streakSpace: { height: SIZE.chip },
   streak: {
     flexDirection: 'row',
     flexShrink: 1,

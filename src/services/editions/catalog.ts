@@ -6,17 +6,10 @@ import type { CatalogEdition } from '@/domain/editions';
 import { runWithTimeout } from '../api/runWithTimeout';
 import type { Services } from '../Services';
 import { classifyErrors, DownloadError } from './DownloadError';
-import { EDITION_METADATA } from './editionMetadata';
+import { CATALOG_EDITION_SCHEMA } from './editionMetadata';
 
 /** Null until the first response. */
 export const CACHED_CATALOG = defineLocalValue<CatalogEdition[] | null>('editionCatalog', null);
-
-const CATALOG_EDITION_SCHEMA = v.object({
-  ...EDITION_METADATA,
-  testaments: v.array(v.picklist(['OT', 'NT'])),
-  sizeBytes: v.pipe(v.number(), v.integer(), v.minValue(1)),
-  sha256: v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/)),
-});
 
 /** Fetches and caches the catalog. It omits entries that this app cannot use, such as a newer language's. */
 export async function fetchCatalog({ api, store }: Services, signal: AbortSignal): Promise<CatalogEdition[]> {

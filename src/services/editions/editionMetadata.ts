@@ -14,3 +14,10 @@ export const EDITION_METADATA = {
   attribution: v.string(),
   version: v.pipe(v.number(), v.integer()),
 };
+
+export const CATALOG_EDITION_SCHEMA = v.object({
+  ...EDITION_METADATA,
+  testaments: v.array(v.picklist(['OT', 'NT'])),
+  sizeBytes: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  sha256: v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/)),
+});
