@@ -35,10 +35,10 @@ EXPECTED_COUNTS = {
 # increases, so a change of digest needs a new version here and in the catalog.
 RELEASED_CONTENT = {
     "en-kjv": (1, "fdce762b1a03"),
-    "en-bbe": (1, "78fb3539af00"),
-    "en-dra": (1, "90b4e181ee9e"),
+    "en-bbe": (2, "722b30f4e715"),
+    "en-dra": (2, "8404b198070e"),
     "ar-svd": (1, "d9da8eee2f9f"),
-    "de-luther1912": (1, "e35cd363ce6d"),
+    "de-luther1912": (2, "1e6030c178e0"),
     "de-elberfelder1905": (1, "0f136de2d777"),
     "es-rv1909": (1, "50caf5a4b8b3"),
     "fr-lsg1910": (1, "0eb094112740"),

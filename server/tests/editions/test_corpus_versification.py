@@ -12,15 +12,16 @@ OUTSIDE_KJV = re.compile(r"PSA \d+:0$|(TOB|JDT|WIS|SIR|BAR|[12]MA|S3Y) |DAN 1[34
 WINDOW_VERSE_COUNT = 10
 ABSENT_VERSES = {
     "en-dra": "GEN 49:32, SNG 1:1",
+    "de-luther1912": "NUM 20:29",
     "de-elberfelder1905": "MAT 23:14, ACT 8:37, ACT 15:34",
     "fr-lsg1910": "MRK 9:44, MRK 9:46",
     "hr-kok": "MAT 17:21, MAT 23:14, MRK 15:28, LUK 23:17, ACT 8:37, ACT 15:34, ACT 24:7, "
     "ACT 28:29, ROM 16:24",
     "en-bbe": "1SA 13:1, 1KI 15:6, 2KI 11:6, JOB 34:29, JOB 34:30, JOB 34:31, JOB 34:32, "
     "JOB 34:33, JOB 36:16, JOB 36:17, JOB 36:18, JOB 36:19, JOB 36:20, JOB 40:1, PSA 90:5, "
-    "ISA 23:13, JER 15:11, EZK 21:13, EZK 41:21, MAT 17:21, MAT 18:11, MAT 23:14, MRK 7:16, "
-    "MRK 9:44, MRK 9:46, MRK 11:26, MRK 15:28, LUK 17:36, LUK 23:17, JHN 5:4, ACT 8:37, "
-    "ACT 15:34, ACT 24:7, ACT 28:29, ROM 16:24",
+    "ISA 23:13, JER 15:11, EZK 21:13, EZK 40:30, EZK 41:21, MAT 17:21, MAT 18:11, MAT 23:14, "
+    "MRK 7:16, MRK 9:44, MRK 9:46, MRK 11:26, MRK 15:28, LUK 17:36, LUK 23:17, JHN 5:4, "
+    "ACT 8:37, ACT 15:34, ACT 24:7, ACT 28:29, ROM 16:24",
 }
 
 
@@ -44,6 +45,9 @@ ABSENT_VERSES = {
         ("en-dra", "S3Y 1:1", ["DAN 3:24"], "midst of the flame"),
         ("en-dra", "MAT 5:4", ["MAT 5:5"], "they that mourn"),
         ("en-dra", "ROM 5:8", ["ROM 5:8", "ROM 5:9"], "Christ died for us"),
+        ("en-dra", "EXO 40:14", ["EXO 40:13"], "the holy vestments"),
+        ("en-dra", "EXO 40:16", ["EXO 40:14"], "And Moses did all"),
+        ("en-dra", "ACT 8:8", ["ACT 8:9"], "great joy in that city"),
         ("en-dra", "1TH 4:16", ["1TH 4:15"], "the Lord himself"),
         ("en-bbe", "PHP 1:17", ["PHP 1:16"], "from love"),
         ("ar-svd", "1TI 6:21", ["1TI 6:21", "1TI 6:22"], "مَعَكَ"),
