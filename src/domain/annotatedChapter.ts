@@ -1,7 +1,14 @@
 import type { HighlightColor, Note } from './records';
-import { type Chapter, getOwnRefs, toVerseKey, type Verse, type VerseRef } from './scripture';
+import {
+  type Chapter,
+  getCanonicalRefs,
+  getOwnRefs,
+  toVerseKey,
+  type Verse,
+  type VerseRef,
+} from './scripture';
 
-/** A printed verse with the annotations of its own canonical verses. */
+/** A printed verse with the highlight and save of its own canonical verses, and the notes of all that it holds. */
 export interface AnnotatedVerse extends Verse {
   color: HighlightColor | null;
   isSaved: boolean;
@@ -30,11 +37,13 @@ export function annotateChapter(
   const noteKeys = verseNotes.map(toVerseKey);
   const notedKeys = new Set(noteKeys);
   const verses = chapter.verses.map((verse) => {
-    const keys = getOwnRefs(chapter, verse).map(toVerseKey);
+    const ownKeys = getOwnRefs(chapter, verse).map(toVerseKey);
+    // A stored note can be anchored to any canonical verse that the printed verse holds.
+    const keys = getCanonicalRefs(chapter, verse).map(toVerseKey);
     return {
       ...verse,
-      color: keys.map((key) => colorsByKey.get(key)).find(Boolean) ?? null,
-      isSaved: keys.some((key) => savedKeys.has(key)),
+      color: ownKeys.map((key) => colorsByKey.get(key)).find(Boolean) ?? null,
+      isSaved: ownKeys.some((key) => savedKeys.has(key)),
       notes: keys.some((key) => notedKeys.has(key))
         ? verseNotes.filter((_, index) => keys.includes(noteKeys[index]!))
         : [],

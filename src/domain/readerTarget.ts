@@ -10,7 +10,7 @@ import {
 import {
   type Anchor,
   type Chapter,
-  findPrintedVerses,
+  findOwningVerse,
   getCanonicalRefs,
   toVerseRef,
   type VerseRef,
@@ -104,7 +104,7 @@ export function findTargetVerse(
 
   const match = isPrinted
     ? chapter.verses.find((item) => item.verse === verse)
-    : findPrintedVerses(chapter, { ...anchor, verse })[0];
+    : findOwningVerse(chapter, { ...anchor, verse });
   if (match) return { index: chapter.verses.indexOf(match), isExact: true };
   // An edition that does not number a psalm's title prints it in the heading.
   if (verse === 0) return { index: 0, isExact: true };

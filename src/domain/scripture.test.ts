@@ -25,6 +25,21 @@ describe('getPrimaryRef', () => {
     expect(getLastPrimaryKey(createPsalm(22, [['23:1', '23:2']]))).toBe('PSA 23:1');
   });
 
+  it('takes an earlier canonical verse that begins here over the one with the printed number', () => {
+    expect(getLastPrimaryKey(createPsalm(4, [['4:0'], ['4:1', '4:2']]))).toBe('PSA 4:1');
+  });
+
+  it('takes the canonical verse with the printed number, although it began in the previous verse', () => {
+    expect(
+      getLastPrimaryKey(
+        createPsalm(4, [
+          ['4:1', '4:2'],
+          ['4:2', '4:3'],
+        ]),
+      ),
+    ).toBe('PSA 4:2');
+  });
+
   it('gives both parts of a split verse the same reference', () => {
     expect(getLastPrimaryKey(createPsalm(22, [['23:1'], ['23:1']]))).toBe('PSA 23:1');
   });
@@ -38,6 +53,14 @@ describe('getOwnRefs', () => {
     ['next', [['23:1', '23:2'], ['23:2']]],
   ])('omits a clause of the %s verse', (_, keysByVerse) => {
     expect(listOwnKeys(createPsalm(22, keysByVerse))).toEqual([['PSA 23:1'], ['PSA 23:2']]);
+  });
+
+  it("omits a clause of the previous chapter's last verse", () => {
+    expect(listOwnKeys(createPsalm(14, [['13:22', '14:1']]))).toEqual([['PSA 14:1']]);
+  });
+
+  it('keeps the verses of the next chapter that a printed verse merges', () => {
+    expect(listOwnKeys(createPsalm(13, [['13:1', '14:1']]))).toEqual([['PSA 13:1', 'PSA 14:1']]);
   });
 
   it('keeps every canonical verse that a printed verse merges', () => {

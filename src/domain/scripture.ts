@@ -80,31 +80,29 @@ export function getCanonicalRefs({ bookId, chapter }: ChapterRef, verse: Verse):
 export function getPrimaryRef(chapter: Chapter, verse: Verse): VerseRef {
   const refs = getCanonicalRefs(chapter, verse);
   const printedKey = toVerseKey({ ...chapter, verse: verse.verse });
+  const hasPrintedRef = refs.some((ref) => toVerseKey(ref) === printedKey);
+  // A reference in another chapter, beside the printed one, is the end of the previous chapter's last verse.
+  const candidates = hasPrintedRef ? refs.filter((ref) => ref.chapter === chapter.chapter) : refs;
   const previous = chapter.verses[chapter.verses.indexOf(verse) - 1];
   const previousKeys = previous ? getCanonicalRefs(chapter, previous).map(toVerseKey) : [];
   return (
-    refs.find((ref) => toVerseKey(ref) === printedKey) ??
-    refs.find((ref) => !previousKeys.includes(toVerseKey(ref))) ??
+    candidates.find((ref) => toVerseKey(ref) === printedKey || !previousKeys.includes(toVerseKey(ref))) ??
     refs[0]!
   );
 }
 
 /**
- * Returns the canonical verses whose annotations belong to a printed verse. It omits a neighbor's primary
- * reference, of which `verse` holds only a clause. `verse` must be an element of `chapter.verses`.
+ * Returns the canonical verses whose highlights and saves belong to a printed verse: its primary reference and the
+ * later ones, except the next verse's primary reference. `verse` must be an element of `chapter.verses`.
  */
 export function getOwnRefs(chapter: Chapter, verse: Verse): VerseRef[] {
   const refs = getCanonicalRefs(chapter, verse);
   if (refs.length === 1) return refs;
-  const index = chapter.verses.indexOf(verse);
-  const [previousKey, ownKey, nextKey] = [index - 1, index, index + 1].map((verseIndex) => {
-    const item = chapter.verses[verseIndex];
-    return item && toVerseKey(getPrimaryRef(chapter, item));
-  });
-  return refs.filter((ref) => {
-    const key = toVerseKey(ref);
-    return key === ownKey || (key !== previousKey && key !== nextKey);
-  });
+  const primaryRef = getPrimaryRef(chapter, verse);
+  const laterRefs = refs.slice(refs.map(toVerseKey).indexOf(toVerseKey(primaryRef)) + 1);
+  const next = chapter.verses[chapter.verses.indexOf(verse) + 1];
+  const nextKey = next && toVerseKey(getPrimaryRef(chapter, next));
+  return [primaryRef, ...laterRefs.filter((ref) => toVerseKey(ref) !== nextKey)];
 }
 
 /** Returns the chapter's printed verses that hold the canonical verse. */
@@ -113,5 +111,13 @@ export function findPrintedVerses(chapter: Chapter, ref: VerseRef): Verse[] {
   const isSameChapter = chapter.bookId === ref.bookId && chapter.chapter === ref.chapter;
   return chapter.verses.filter(
     ({ verse, canonicalRefs }) => canonicalRefs?.includes(verseKey) ?? (isSameChapter && verse === ref.verse),
+  );
+}
+
+/** Returns the first printed verse that has `ref` among its own references, or else the first that holds it. */
+export function findOwningVerse(chapter: Chapter, ref: VerseRef): Verse | undefined {
+  const verses = findPrintedVerses(chapter, ref);
+  return (
+    verses.find((verse) => getOwnRefs(chapter, verse).map(toVerseKey).includes(toVerseKey(ref))) ?? verses[0]
   );
 }

@@ -30,7 +30,7 @@ export interface VerseActions {
   openComparison: () => void;
 }
 
-/** Each action applies to all the canonical verses of `verses`, which are in reading order. */
+/** Each action applies to the own canonical verses (`getOwnRefs`) of `verses`, which are in reading order. */
 export function useVerseActions(chapter: AnnotatedChapter, verses: readonly AnnotatedVerse[]): VerseActions {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -7,6 +7,7 @@ import {
   type Anchor,
   type Chapter,
   type ChapterRef,
+  findOwningVerse,
   getPrimaryRef,
   type InstalledEdition,
   toChapterKey,
@@ -15,7 +16,6 @@ import {
 } from '@/domain/scripture';
 
 import type { ActiveEdition } from './activeEdition';
-import { resolvePassages } from './passages';
 import { listReadingPositions } from './readingPositions';
 import type { Services } from './Services';
 
@@ -97,14 +97,20 @@ export async function listRecentPositions(
   { edition, outline }: ActiveEdition,
 ): Promise<RecentPosition[]> {
   const refs = (await listReadingPositions(services, RECENT_POSITION_COUNT)).map(toVerseRef);
-  const passages = await resolvePassages(services, edition, refs);
-  return refs.flatMap<RecentPosition>((ref, index) => {
-    const passage = passages[index];
-    if (passage) return [{ ref, reference: toVerseRef(passage) }];
+  const positions = refs.flatMap((ref) => {
     const target = findReaderTarget(outline, ref, false);
-    if (target.status !== 'found') return [];
-    return [
-      { ref, reference: { bookId: target.chapter.bookId, chapter: target.chapter.chapter, verse: null } },
-    ];
+    return target.status === 'found' ? [{ ref, printed: target.chapter }] : [];
+  });
+  const chapters = await services.store.scripture.listChapters(
+    edition,
+    positions.map(({ printed }) => printed),
+  );
+  return positions.map(({ ref, printed }) => {
+    const chapter = chapters.find((item) => toChapterKey(item) === toChapterKey(printed));
+    const verse = chapter && findOwningVerse(chapter, ref);
+    return {
+      ref,
+      reference: { bookId: printed.bookId, chapter: printed.chapter, verse: verse?.verse ?? null },
+    };
   });
 }

@@ -1,10 +1,11 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { annotateChapter, listCanonicalRefs } from '@/domain/annotatedChapter';
 import { DAILY_ENTRIES } from '@/domain/dailyEntry';
 import { listLocalDates } from '@/domain/localDate';
-import { findOpeningVerse, findReaderTarget } from '@/domain/readerTarget';
-import { toChapterKey, toVerseKey } from '@/domain/scripture';
+import { findOpeningVerse, findReaderTarget, findTargetVerse } from '@/domain/readerTarget';
+import { getCanonicalRefs, getOwnRefs, getPrimaryRef, toChapterKey, toVerseKey } from '@/domain/scripture';
 import { THEMES } from '@/domain/themes';
 import { getDailyVerse } from '@/services/dailyVerse';
 import { installPack } from '@/services/editions/installPack';
@@ -19,6 +20,80 @@ const NEW_TESTAMENT_ID = 'hr-kok';
 const FULL_EDITION_IDS = catalog.map(({ id }) => id).filter((id) => id !== NEW_TESTAMENT_ID);
 const THEME_REFS = THEMES.flatMap(({ refs }) => refs);
 
+const NO_ANNOTATIONS = { highlights: [], favorites: [], notes: [] };
+
+/** Properties of every printed verse. The parts of a split verse count as one, since they share a primary reference. */
+function describeAnchors(readEdition) {
+  describe('every printed verse', () => {
+    let outline, chaptersByKey, printedVerses;
+    beforeAll(async () => {
+      let chapters;
+      ({ outline, chapters } = await readEdition());
+      chaptersByKey = new Map(chapters.map((chapter) => [toChapterKey(chapter), chapter]));
+      printedVerses = chapters.flatMap((chapter) =>
+        chapter.verses.map((verse, index) => ({ chapter, verse, index })),
+      );
+    });
+
+    const getPrimaryKey = ({ chapter, verse }) => toVerseKey(getPrimaryRef(chapter, verse));
+    const getPrintedKey = ({ chapter, verse }) => toVerseKey({ ...chapter, verse: verse.verse });
+    const listViolations = (isValid) => printedVerses.filter((item) => !isValid(item)).map(getPrintedKey);
+
+    function openRef(ref) {
+      const target = findReaderTarget(outline, ref, false);
+      const chapter = chaptersByKey.get(toChapterKey(target.chapter));
+      return { chapter, verse: chapter.verses[findTargetVerse(chapter, target).index] };
+    }
+
+    /** Annotates only the verse and its neighbors, because a whole chapter for each verse is quadratic. */
+    function annotateVerse({ chapter, index }, annotations) {
+      const firstIndex = Math.max(0, index - 1);
+      const excerpt = { ...chapter, verses: chapter.verses.slice(firstIndex, index + 2) };
+      return annotateChapter(excerpt, { ...NO_ANNOTATIONS, ...annotations }).verses[index - firstIndex];
+    }
+
+    it('is reopened by a note, highlight or position that is made on it', () => {
+      const isReopened = (item) =>
+        getOwnRefs(item.chapter, item.verse).every(
+          (ref) => getPrimaryKey(openRef(ref)) === getPrimaryKey(item),
+        );
+
+      expect(listViolations(isReopened)).toEqual([]);
+    });
+
+    it('shows a note on any canonical verse that it holds', () => {
+      const showsNotes = (item) => {
+        const notes = getCanonicalRefs(item.chapter, item.verse);
+        return annotateVerse(item, { notes }).notes.length === notes.length;
+      };
+
+      expect(listViolations(showsNotes)).toEqual([]);
+    });
+
+    it('shows a highlight that is made on it', () => {
+      const showsHighlight = (item) => {
+        const highlights = listCanonicalRefs(item.chapter, [item.verse]).map((ref) => ({
+          ...ref,
+          color: 'blue',
+        }));
+        return annotateVerse(item, { highlights }).color === 'blue';
+      };
+
+      expect(listViolations(showsHighlight)).toEqual([]);
+    });
+
+    it('holds only canonical verses whose highlights some printed verse shows', () => {
+      const ownKeys = new Set(
+        printedVerses.flatMap(({ chapter, verse }) => getOwnRefs(chapter, verse).map(toVerseKey)),
+      );
+      const hasOwners = ({ chapter, verse }) =>
+        getCanonicalRefs(chapter, verse).every((ref) => ownKeys.has(toVerseKey(ref)));
+
+      expect(listViolations(hasOwners)).toEqual([]);
+    });
+  });
+}
+
 /** An edition that is not built is skipped by name, unless REQUIRE_ALL_EDITIONS=1 makes that a failure. */
 function describeEdition(editionId, defineTests) {
   const isBuilt = existsSync(path.join(PACK_DIRECTORY, `${editionId}.zip`));
@@ -31,6 +106,11 @@ function describeEdition(editionId, defineTests) {
       await installPack(services, bytes, entry.sha256, { expectedId: editionId });
       [edition] = await services.store.scripture.listEditions();
     }, 120_000);
+
+    describeAnchors(async () => {
+      const outline = await services.store.scripture.getOutline(edition);
+      return { outline, chapters: await services.store.scripture.listChapters(edition, outline.chapters) };
+    });
 
     defineTests({
       listDailyVerses(dayCount) {

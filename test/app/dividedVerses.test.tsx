@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { parseVerseKey } from '@/domain/scripture';
 import { installPack } from '@/services/editions/installPack';
+import { listRecentPositions } from '@/services/readerChapters';
 import { saveReadingPosition } from '@/services/readingPositions';
 import { updateSettings } from '@/services/settings';
 
@@ -41,7 +42,8 @@ const BOOKS = {
       ['Stand fast.'],
       ['God is not mocked.'],
       ['What a man sows he reaps. He that sows in the spirit.', ['GAL 2:2', 'GAL 2:3']],
-      ['Let us not fail.'],
+      ['Let us not fail. While we have time,', ['GAL 2:4', 'GAL 2:5']],
+      ['let us work good.'],
     ]),
   ],
   REV: [
@@ -74,6 +76,15 @@ describe('the reading position', () => {
     await press(`Continue reading, ${heading}:1`);
 
     expect(await findChapter(heading)).toBeOnTheScreen();
+  });
+
+  it('is listed under its own verse, although the verse before holds its first clause', async () => {
+    const device = await createDeviceWithDividedVerses();
+    await saveReadingPosition(device.services, 'en-dra', parseVerseKey('GAL 2:5'));
+
+    const [position] = await listRecentPositions(device.services, await device.getActiveEdition());
+
+    expect(position.reference).toEqual(parseVerseKey('GAL 2:5'));
   });
 
   it('is on the verse at the top, although it begins with the end of the verse before', async () => {
