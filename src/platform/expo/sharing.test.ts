@@ -1,6 +1,9 @@
 import { AppState, Platform, Share } from 'react-native';
 
-import { sharing } from './sharing';
+import { SHARE_SHEET_TIMEOUT_MS, sharing } from './sharing';
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] }));
+afterEach(() => jest.useRealTimers());
 
 /** Returns a mock that is called once `shareText` resolves, after the system's `share` call has resolved. */
 async function startSharing(platformName) {
@@ -23,6 +26,14 @@ it('stays pending on Android until the share sheet covers the app', async () => 
   const [, listener] = jest.mocked(AppState.addEventListener).mock.lastCall;
   listener('background');
   await new Promise(setImmediate);
+
+  expect(onResolved).toHaveBeenCalled();
+});
+
+it('resolves after the timeout on Android when no share sheet covers the app', async () => {
+  const onResolved = await startSharing('android');
+
+  await jest.advanceTimersByTimeAsync(SHARE_SHEET_TIMEOUT_MS);
 
   expect(onResolved).toHaveBeenCalled();
 });

@@ -11,12 +11,19 @@ const UNIFORM_TYPE_IDENTIFIERS: Record<SharedFile['mimeType'], string> = {
   'application/json': 'public.json',
 };
 
-function waitForAppStateChange(): Promise<void> {
+/** How long Android's share sheet may take to cover the app. */
+export const SHARE_SHEET_TIMEOUT_MS = 3000;
+
+/** Resolves at the next change of `AppState`, or after `timeoutMs` without one. */
+function waitForAppStateChange(timeoutMs: number): Promise<void> {
   return new Promise((resolve) => {
-    const subscription = AppState.addEventListener('change', () => {
+    const timer = setTimeout(stopWaiting, timeoutMs);
+    const subscription = AppState.addEventListener('change', stopWaiting);
+    function stopWaiting(): void {
+      clearTimeout(timer);
       subscription.remove();
       resolve();
-    });
+    }
   });
 }
 
@@ -28,7 +35,8 @@ export const sharing: Sharing = {
   async shareText(text) {
     await Share.share({ message: text });
     // Android resolves before its sheet opens, so the app lock would take the sheet for leaving the app.
-    if (Platform.OS === 'android') await waitForAppStateChange();
+    // Without the timeout, a sheet that never covers the app would exempt the next departure from the lock.
+    if (Platform.OS === 'android') await waitForAppStateChange(SHARE_SHEET_TIMEOUT_MS);
   },
 
   async shareFile({ name, mimeType, content }) {
