@@ -150,6 +150,17 @@ describe('a connection that closes at 40%', () => {
     expect(await listInstalledIds()).toEqual(['en-kjv']);
   });
 
+  it('keeps its file when the next launch requests the cleanup before `start`', async () => {
+    stopDownloader();
+    downloader = new EditionDownloader(device.services);
+
+    void downloader.enqueueCleanup();
+    stopDownloader = downloader.start();
+    await downloader.queue;
+
+    expect(await device.files.listNames()).toHaveLength(1);
+  });
+
   it('starts again when the server answers a range with the whole pack', async () => {
     const respond = server.respond.bind(server);
     Object.assign(server, { disconnectOffset: Infinity, respond: (path) => respond(path) });

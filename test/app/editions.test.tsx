@@ -106,6 +106,19 @@ describe('the picker', () => {
     expect(await waitForInstall('Knjiga')).toBeChecked();
   });
 
+  it("keeps an interrupted download's file through the next launch's cleanup", async () => {
+    const device = await openPicker();
+    device.server.stallOffset = CHUNK_SIZE_BYTES;
+    await press(/^Download Douay-Rheims/);
+    await findOption(/^Douay-Rheims.*Downloading… [1-9]/);
+    const [partialFileName] = await device.files.listNames();
+    await device.files.append('obsolete.part', new Uint8Array(1));
+
+    await relaunchApp(device, 'settings/editions');
+
+    await waitFor(async () => expect(await device.files.listNames()).toEqual([partialFileName]));
+  });
+
   it('updates an edition to a newer version', async () => {
     const server = await createEditionServer([]);
     const metadata = { id: 'en-dra', name: 'Douay-Rheims, revised', abbreviation: 'DRA', version: 2 };

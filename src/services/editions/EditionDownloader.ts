@@ -29,6 +29,7 @@ export class EditionDownloader {
   private queue: Promise<void> = Promise.resolve();
   private isOnline = true;
   private isRunning = false;
+  private hasRestoredStates = false;
 
   constructor(private readonly services: Services) {}
 
@@ -92,6 +93,8 @@ export class EditionDownloader {
   /** Deletes the files and chapters that no installed edition or resumable download needs. */
   enqueueCleanup(): Promise<void> {
     return this.enqueue(async () => {
+      // Before the restore, `downloads` lacks the resumable downloads of the previous launch.
+      if (!this.hasRestoredStates) await this.restoreStates();
       const { store, platform } = this.services;
       const catalog = (await store.getDocument(CACHED_CATALOG)) ?? [];
       const resumableNames = catalog.filter(({ id }) => this.downloads.has(id)).map(getPartialFileName);
@@ -118,6 +121,7 @@ export class EditionDownloader {
       const failure = state.status === 'failed' ? state.failure : 'interrupted';
       this.setDownload(editionId, { status: 'failed', failure, progress: 0 });
     }
+    this.hasRestoredStates = true;
     if (Object.keys(states).length > 0) await this.storeStates();
   }
 
