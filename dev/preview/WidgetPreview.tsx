@@ -103,7 +103,6 @@ function Widget({
 }
 
 export function WidgetPreview(): ReactNode {
-  // A phone's system serif has the Arabic letters that a computer's may lack.
   const json = useSyncExternalStore(subscribeToStorage, () => localStorage.getItem(WIDGET_SNAPSHOT_KEY));
   const snapshot = json === null ? null : (JSON.parse(json) as WidgetSnapshot);
   return (
