@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/design';
+import { RADIUS, SIZE, SPACING } from '@/constants/design';
+import { useInlineLabelScaleLimit } from '@/hooks/useLargeText';
 import { createStyleHook } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -23,6 +24,7 @@ export function HeaderChip({
   onPress,
 }: HeaderChipProps): ReactNode {
   const styles = useStyles();
+  const maxFontScale = useInlineLabelScaleLimit();
   return (
     <Touchable label={accessibilityLabel ?? label} onPress={onPress} style={styles.target}>
       <View style={styles.chip}>
@@ -31,7 +33,7 @@ export function HeaderChip({
           weight="semibold"
           color="onHeader"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE.header}
+          maxFontSizeMultiplier={maxFontScale}
           style={styles.label}
         >
           {label}

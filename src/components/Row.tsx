@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { SIZE, SPACING } from '@/constants/design';
+import { useHasRoomForDecoration } from '@/hooks/useLargeText';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -65,12 +66,11 @@ export function Row(props: RowProps): ReactNode {
 function RowContent(props: RowProps): ReactNode {
   const { title, subtitle, value, icon, tileText, tone, role, isChecked = false, isDestructive } = props;
   const hasIndicator = props.hasIndicator ?? true;
+  const hasTile = useHasRoomForDecoration() && (icon ?? tileText) !== undefined;
   const hasChevron = props.hasChevron ?? (!!props.onPress && !role && !props.trailing && !isDestructive);
   return (
     <>
-      {(icon ?? tileText) !== undefined && (
-        <IconTile icon={icon} text={tileText} tone={isDestructive ? 'error' : tone} />
-      )}
+      {hasTile && <IconTile icon={icon} text={tileText} tone={isDestructive ? 'error' : tone} />}
       <View style={styles.body}>
         <View style={styles.titleLine}>
           <AppText weight="medium" color={isDestructive ? 'error' : 'text'} style={styles.text}>

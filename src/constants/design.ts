@@ -59,6 +59,8 @@ export const SIZE = {
   contentMaxWidth: 680,
   /** Window widths below this value use the compact form of a control. */
   compactBreakpoint: 360,
+  /** Window widths below this value, at the default text size, omit decorative tiles beside text. */
+  decorationBreakpoint: 190,
   /** Window heights below this value, at the default text size, use the small illustration. */
   shortBreakpoint: 700,
 } as const;

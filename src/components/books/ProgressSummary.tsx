@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/design';
 import type { ChapterCounts } from '@/domain/bookProgress';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasRoomForDecoration } from '@/hooks/useLargeText';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -19,15 +20,18 @@ interface ProgressSummaryProps {
 /** The ring and two lines that head a book or a plan. */
 export function ProgressSummary({ counts, title, subtitle, hasChevron }: ProgressSummaryProps): ReactNode {
   const { formatPercent } = useFormatters();
+  const hasRing = useHasRoomForDecoration();
   const progress = counts.readCount / counts.chapterCount;
   return (
     <View style={styles.row}>
-      <ProgressRing
-        progress={progress}
-        // 100% is never shown while a chapter is unread.
-        text={formatPercent(Math.min(progress * 100, 99), 0)}
-        icon={progress === 1 ? 'check' : undefined}
-      />
+      {hasRing && (
+        <ProgressRing
+          progress={progress}
+          // 100% is never shown while a chapter is unread.
+          text={formatPercent(Math.min(progress * 100, 99), 0)}
+          icon={progress === 1 ? 'check' : undefined}
+        />
+      )}
       <View style={styles.text}>
         <AppText variant="subheading">{title}</AppText>
         <AppText variant="bodySmall" color="textMuted">

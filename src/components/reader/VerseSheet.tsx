@@ -2,9 +2,10 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { MAX_FONT_SCALE, RADIUS, scaleSize, SPACING } from '@/constants/design';
+import { RADIUS, scaleSize, SPACING } from '@/constants/design';
 import type { AnnotatedChapter, AnnotatedVerse } from '@/domain/annotatedChapter';
 import { HIGHLIGHT_COLORS } from '@/domain/records';
+import { useInlineLabelScaleLimit } from '@/hooks/useLargeText';
 import { createStyleHook, useTheme } from '@/hooks/useTheme';
 import { useVerseActions } from '@/hooks/useVerseActions';
 
@@ -35,10 +36,11 @@ interface ActionButtonProps {
 
 function ActionButton({ icon, label, accessibilityLabel, isActive, onPress }: ActionButtonProps): ReactNode {
   const styles = useStyles();
+  const maxFontScale = useInlineLabelScaleLimit();
   return (
     <Touchable label={accessibilityLabel ?? label} onPress={onPress} style={styles.action}>
       <IconTile icon={icon} size="lg" tone={isActive ? 'solid' : 'primary'} />
-      <AppText variant="caption" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.header}>
+      <AppText variant="caption" align="center" maxFontSizeMultiplier={maxFontScale}>
         {label}
       </AppText>
     </Touchable>

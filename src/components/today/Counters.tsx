@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BORDER_WIDTH, MAX_FONT_SCALE, SIZE, SPACING } from '@/constants/design';
+import { BORDER_WIDTH, SIZE, SPACING } from '@/constants/design';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useInlineLabelScaleLimit } from '@/hooks/useLargeText';
 import { useJournalStatistics, useReadingProgress } from '@/hooks/useStatistics';
 import { createStyleHook } from '@/hooks/useTheme';
 
@@ -21,23 +22,19 @@ interface CounterProps {
 
 function Counter({ value, caption, hasDivider = false }: CounterProps): ReactNode {
   const styles = useStyles();
+  const maxFontScale = useInlineLabelScaleLimit();
   return (
     <View accessible style={[styles.counter, hasDivider && styles.divider]}>
       <View style={styles.value}>
         {value === undefined ? (
           <Skeleton width={SIZE.tile} />
         ) : (
-          <AppText variant="title" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.header}>
+          <AppText variant="title" align="center" maxFontSizeMultiplier={maxFontScale}>
             {value}
           </AppText>
         )}
       </View>
-      <AppText
-        variant="caption"
-        color="textMuted"
-        align="center"
-        maxFontSizeMultiplier={MAX_FONT_SCALE.header}
-      >
+      <AppText variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={maxFontScale}>
         {caption}
       </AppText>
     </View>

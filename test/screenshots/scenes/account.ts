@@ -40,7 +40,10 @@ export const SCENES: Scene[] = [
   { name: 'sign-in', path: '/sign-in', demo: 'empty' },
   { name: 'account-signed-out', path: '/settings/account', demo: 'empty' },
   createAlertScene('sign-in-invalid-email', (page, t) => submitEmail(page, t, 'reader@example')),
-  createScene('sign-in-offline', (page) => page.context().setOffline(true)),
+  {
+    ...createScene('sign-in-offline', (page) => page.context().setOffline(true)),
+    getSubject: (page) => page.getByRole('button').last(),
+  },
   createAlertScene('sign-in-rate-limit', async (page, t) => {
     await failRequests(page, '/auth/code', 429, { 'Retry-After': '1500' });
     await submitEmail(page, t, createEmail());
