@@ -55,9 +55,11 @@ export function useVerseScroll(
         const y = tracker.requestRestore();
         if (y !== null) scrollRef.current?.scrollTo({ y, animated: false });
         if (tracker.canRestore) setIsPositioned(true);
+        // The rows below the anchor can be measured after the restore's scroll event.
+        progress.set(tracker.progress);
       });
     },
-    [tracker, scrollRef],
+    [tracker, scrollRef, progress],
   );
 
   const handleRowLayout = useCallback(
