@@ -15,7 +15,8 @@ import { useWrite } from './useWrite';
 const [DownloaderContext, useDownloader] = createRequiredContext<EditionDownloader>('EditionDownloads');
 
 /** Downloads an edition that arrived in Settings by sync, and retries on reconnection and on foreground. */
-function useSyncedEditionDownload(downloader: EditionDownloader): void {
+export function useSyncedEditionDownload(): void {
+  const downloader = useDownloader();
   const missingEdition = useMissingEdition();
   const isOnline = useIsOnline();
   const editionId = isOnline && missingEdition && !missingEdition.isChosenLocally ? missingEdition.id : null;
@@ -33,7 +34,6 @@ export function EditionDownloadsProvider({ children }: { children: ReactNode }):
   const services = useServices();
   const [downloader] = useState(() => new EditionDownloader(services));
   useEffect(() => downloader.start(), [downloader]);
-  useSyncedEditionDownload(downloader);
   return <DownloaderContext value={downloader}>{children}</DownloaderContext>;
 }
 

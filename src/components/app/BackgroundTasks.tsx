@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 
 import { useAppStateChange } from '@/hooks/useAppStateChange';
-import { useDownloadCleanup } from '@/hooks/useEditionDownloads';
+import { useDownloadCleanup, useSyncedEditionDownload } from '@/hooks/useEditionDownloads';
 import { useReminderSchedule } from '@/hooks/useReminder';
 import { useServices } from '@/hooks/useServices';
 import { useWidgetUpdates } from '@/hooks/useWidgetUpdates';
@@ -31,6 +31,7 @@ function useTokenCleanup(): void {
 function MaintenanceTasks(): null {
   useReminderSchedule();
   useRecordPurge();
+  useSyncedEditionDownload();
   useDownloadCleanup();
   useTokenCleanup();
   return null;
