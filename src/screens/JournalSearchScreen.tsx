@@ -18,7 +18,7 @@ export function JournalSearchScreen(): ReactNode {
   const { t } = useTranslation();
   const input = useSearchInput();
   const [typeFilter, setTypeFilter] = useState<(typeof TYPE_FILTERS)[number]>('all');
-  const results = useJournalSearch(input.deferredText, typeFilter);
+  const results = useJournalSearch(input.searchText, typeFilter);
   return (
     <SearchLayout
       label={t('search.journal.label')}

@@ -28,8 +28,8 @@ export function SearchScreen(): ReactNode {
   const openAnchor = useOpenAnchor();
   const input = useSearchInput();
   const [scope, setScope] = useState<SearchScope>({});
-  const results = useScriptureSearch(input.deferredText, scope);
-  const jump = useReferenceJump(input.deferredText);
+  const results = useScriptureSearch(input.searchText, scope);
+  const jump = useReferenceJump(input.searchText);
 
   // After a change of edition the previous results stay until the new index loads, so each names its edition.
   const openResult = useCallback(

@@ -52,6 +52,7 @@ export function PassageCard({
   const referenceLabel = useFormatters().formatReference(reference);
   const otherEdition = passage && passage.edition.id !== edition.id ? passage.edition : undefined;
   const colorName = tint && t(`app.colors.${tint}`);
+  const details = [colorName, caption].filter(Boolean).join(' · ');
   const isUnavailable = !passage && reference.verse !== null;
   const text = isUnavailable ? t('app.verseUnavailable') : passage?.text;
 
@@ -62,12 +63,14 @@ export function PassageCard({
           <Pill label={referenceLabel} />
           {otherEdition && <Pill tone="neutral" icon="book" label={otherEdition.abbreviation} />}
         </View>
-        <View style={styles.details}>
-          {tint && <View style={[styles.dot, { backgroundColor: colors.swatch[tint] }]} />}
-          <AppText variant="caption" color="textMuted" style={styles.caption}>
-            {[colorName, caption].filter(Boolean).join(' · ')}
-          </AppText>
-        </View>
+        {details !== '' && (
+          <View style={styles.details}>
+            {tint && <View style={[styles.dot, { backgroundColor: colors.swatch[tint] }]} />}
+            <AppText variant="caption" color="textMuted" style={styles.caption}>
+              {details}
+            </AppText>
+          </View>
+        )}
       </View>
       {passage && note === undefined && (
         <View style={tint && [styles.tinted, { backgroundColor: colors.highlight[tint] }]}>
