@@ -1,16 +1,19 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BORDER_WIDTH, CONTENT_COLUMN, SPACING } from '@/constants/design';
 import { useTheme } from '@/hooks/useTheme';
 
+import { KeyboardSpacer } from './KeyboardSpacer';
+
 interface ScreenProps {
   header?: ReactNode;
   /** Fixed below the content, above the home bar. */
   footer?: ReactNode;
+  /** Shrinks the screen to the space above the keyboard. */
+  hasTextField?: boolean;
   background?: 'background' | 'surface';
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -43,13 +46,20 @@ function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-function ScreenFrame({ header, footer, background = 'background', children }: ScreenProps): ReactNode {
+function ScreenFrame({
+  header,
+  footer,
+  hasTextField,
+  background = 'background',
+  children,
+}: ScreenProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.fill, { backgroundColor: colors[background] }]}>
       {header}
       {children}
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+      {hasTextField && <KeyboardSpacer />}
     </View>
   );
 }
@@ -63,19 +73,18 @@ export function Screen({ contentStyle, children, ...props }: ScreenProps): React
   );
 }
 
-/** A padded, scrolling screen that spaces its children and keeps a focused field above the keyboard. */
+/** A padded, scrolling screen that spaces its children. */
 export function ScrollScreen({ contentStyle, children, ...props }: ScreenProps): ReactNode {
   const paddingStyle = useListContentStyle();
   return (
     <ScreenFrame {...props}>
-      <KeyboardAwareScrollView
-        bottomOffset={SPACING.xxl}
+      <ScrollView
         keyboardShouldPersistTaps="handled"
         style={styles.fill}
         contentContainerStyle={[styles.column, styles.scrollContent, paddingStyle, contentStyle]}
       >
         {children}
-      </KeyboardAwareScrollView>
+      </ScrollView>
     </ScreenFrame>
   );
 }

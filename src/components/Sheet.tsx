@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, type ModalProps, Pressable, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, Modal, type ModalProps, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,7 +24,7 @@ export interface SheetProps extends SheetPanelProps {
   isBackdropClear?: boolean;
 }
 
-/** A modal bottom sheet. The close button, the scrim and Android's back button all call `onClose`. */
+/** A modal bottom sheet without text fields. The close button, the scrim and Android's back button all call `onClose`. */
 export function Sheet({ isVisible, isBackdropClear = false, ...panelProps }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -34,6 +33,11 @@ export function Sheet({ isVisible, isBackdropClear = false, ...panelProps }: She
   // A native modal is drawn above every view, the lock screen included.
   const isAppLocked = useIsAppLocked();
   const isShown = isVisible && !isAppLocked;
+
+  useEffect(() => {
+    if (isShown) Keyboard.dismiss();
+  }, [isShown]);
+
   return (
     <Modal
       visible={isShown}
@@ -45,8 +49,7 @@ export function Sheet({ isVisible, isBackdropClear = false, ...panelProps }: She
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={panelProps.onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
+      <View
         style={[
           styles.backdrop,
           !isBackdropClear && styles.scrim,
@@ -62,7 +65,7 @@ export function Sheet({ isVisible, isBackdropClear = false, ...panelProps }: She
           style={StyleSheet.absoluteFill}
         />
         <SheetPanel {...panelProps} />
-      </KeyboardAvoidingView>
+      </View>
       {isShown && <ErrorToastOutlet />}
     </Modal>
   );

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { Pressable, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BORDER_WIDTH, DURATION, MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/design';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useSideInsetStyle } from '@/hooks/useSideInsetStyle';
 import { createStyleHook } from '@/hooks/useTheme';
 import type { ToastOptions } from '@/hooks/useToast';
@@ -28,14 +28,11 @@ export function Toast({
   onDismiss,
 }: ToastOptions & { onDismiss: () => void }): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const bottom = useSafeAreaInsets().bottom + useKeyboardHeight() + SIZE.tabBar + SPACING.md;
   const sideInsetStyle = useSideInsetStyle();
   const { icon: defaultIcon, text, accent } = TOAST_TONES[tone];
   return (
-    <KeyboardStickyView
-      offset={{ opened: insets.bottom }}
-      style={[styles.container, sideInsetStyle, { bottom: insets.bottom + SIZE.tabBar + SPACING.md }]}
-    >
+    <View style={[styles.container, sideInsetStyle, { bottom }]}>
       <Animated.View entering={FadeInDown.duration(DURATION.medium)} style={[styles.toast, styles[tone]]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.content}>
           <Icon name={icon ?? defaultIcon} color={accent} />
@@ -71,7 +68,7 @@ export function Toast({
           </Touchable>
         )}
       </Animated.View>
-    </KeyboardStickyView>
+    </View>
   );
 }
 

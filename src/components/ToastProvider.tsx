@@ -17,7 +17,7 @@ export function ErrorToastOutlet(): ReactNode {
   return useContext(ErrorToastContext);
 }
 
-/** Requires SafeAreaProvider, KeyboardProvider and ThemeProvider as ancestors. */
+/** Requires SafeAreaProvider and ThemeProvider as ancestors. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<{ id: number; options: ToastOptions } | null>(null);
   const [outletCount, setOutletCount] = useState(0);

@@ -35,6 +35,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactN
 
   return (
     <ScrollScreen
+      hasTextField
       background="surface"
       header={<Header title={t('account.signIn')} onBack={navigation.goBack} />}
     >

@@ -22,9 +22,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest'),
-);
 // Animations would go on updating state after a test's assertions.
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated'),

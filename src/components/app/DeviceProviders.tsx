@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { LayoutDirectionProvider } from '@/hooks/useLayoutDirection';
@@ -17,11 +16,9 @@ export function DeviceProviders({
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <LayoutDirectionProvider direction={platform.layoutDirection.current}>
-            {children}
-          </LayoutDirectionProvider>
-        </KeyboardProvider>
+        <LayoutDirectionProvider direction={platform.layoutDirection.current}>
+          {children}
+        </LayoutDirectionProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, TextInput } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { Pressable, ScrollView, TextInput, View } from 'react-native';
 
 import { BORDER_WIDTH, scaleSize, SPACING } from '@/constants/design';
 import { findTextProblem } from '@/domain/text';
@@ -49,7 +48,6 @@ export function TextEditor(props: TextEditorProps): ReactNode {
   const direction = detectTextDirection(editor.text, useLayoutDirection());
   const isAppLocked = useIsAppLocked();
   const fieldRef = useRef<TextInput>(null);
-  const [footerHeight, setFooterHeight] = useState(0);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   // The reader may already have left while a write was in progress.
@@ -80,6 +78,7 @@ export function TextEditor(props: TextEditorProps): ReactNode {
 
   return (
     <Screen
+      hasTextField
       background="surface"
       header={
         <Header
@@ -94,8 +93,7 @@ export function TextEditor(props: TextEditorProps): ReactNode {
         />
       }
     >
-      <KeyboardAwareScrollView
-        bottomOffset={footerHeight - bottomInset + SPACING.xl}
+      <ScrollView
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         style={styles.fill}
@@ -112,7 +110,7 @@ export function TextEditor(props: TextEditorProps): ReactNode {
           // A link can open the editor below the lock screen, where a keyboard would reveal or erase its text.
           autoFocus={shouldAutoFocus && !isAppLocked}
           multiline
-          // The field grows, and the scroll view keeps its caret above the keyboard.
+          // The field grows, and both platforms then scroll the enclosing view to its caret.
           scrollEnabled={false}
           style={[getProseInputStyle({ direction, variant: 'editor' }), styles.field]}
         />
@@ -124,14 +122,10 @@ export function TextEditor(props: TextEditorProps): ReactNode {
           onPress={() => fieldRef.current?.focus()}
           style={styles.fill}
         />
-      </KeyboardAwareScrollView>
-      <KeyboardStickyView
-        offset={{ opened: bottomInset }}
-        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-        style={[styles.footer, { paddingBottom: bottomInset }]}
-      >
+      </ScrollView>
+      <View style={[styles.footer, { paddingBottom: bottomInset }]}>
         <EditorFooter editor={editor} onDiscard={() => setIsConfirmingDiscard(true)} />
-      </KeyboardStickyView>
+      </View>
       <ConfirmSheet
         isVisible={isConfirmingDiscard}
         title={t('journal.editor.discardTitle')}

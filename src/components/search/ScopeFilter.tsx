@@ -1,6 +1,6 @@
 import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/design';
 import { findBook, getBookName, type Testament } from '@/domain/books';
@@ -25,11 +25,6 @@ export const ScopeFilter = memo(function ScopeFilter({ scope, onChange }: ScopeF
   const bookIds = [...useActiveEdition().outline.books.keys()];
   const testaments = [...new Set(bookIds.flatMap((id) => findBook(id)?.testament ?? []))];
   const [isChoosingBook, setIsChoosingBook] = useState(false);
-
-  function openBookSheet(): void {
-    Keyboard.dismiss();
-    setIsChoosingBook(true);
-  }
 
   function chooseBook(bookId: string): void {
     setIsChoosingBook(false);
@@ -73,7 +68,7 @@ export const ScopeFilter = memo(function ScopeFilter({ scope, onChange }: ScopeF
           label={scope.bookId ? getBookName(scope.bookId, language) : t('search.scripture.chooseBook')}
           isSelected={scope.bookId !== undefined}
           hasChevron
-          onPress={openBookSheet}
+          onPress={() => setIsChoosingBook(true)}
         />
         {testaments.length > 1 &&
           testaments.map((testament) => (

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { SPACING } from '@/constants/design';
 import type { SearchInput } from '@/hooks/useSearchInput';
@@ -22,29 +21,25 @@ interface SearchLayoutProps {
 export function SearchLayout({ label, input, onSubmit, filters, children }: SearchLayoutProps): ReactNode {
   const navigation = useNavigation();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <Screen
-        contentStyle={styles.screen}
-        header={
-          <Header onBack={navigation.goBack}>
-            <SearchField
-              autoFocus
-              label={label}
-              value={input.text}
-              onChangeText={input.setText}
-              onSubmitEditing={onSubmit}
-            />
-          </Header>
-        }
-      >
-        {filters}
-        {children}
-      </Screen>
-    </KeyboardAvoidingView>
+    <Screen
+      hasTextField
+      contentStyle={styles.screen}
+      header={
+        <Header onBack={navigation.goBack}>
+          <SearchField
+            autoFocus
+            label={label}
+            value={input.text}
+            onChangeText={input.setText}
+            onSubmitEditing={onSubmit}
+          />
+        </Header>
+      }
+    >
+      {filters}
+      {children}
+    </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  screen: { paddingTop: SPACING.xs },
-});
+const styles = StyleSheet.create({ screen: { paddingTop: SPACING.xs } });
