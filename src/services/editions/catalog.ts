@@ -1,12 +1,10 @@
-import * as v from 'valibot';
-
 import { defineLocalValue } from '@/database/documents';
 import type { CatalogEdition } from '@/domain/editions';
 
 import { runWithTimeout } from '../api/runWithTimeout';
 import type { Services } from '../Services';
 import { classifyErrors, DownloadError } from './DownloadError';
-import { CATALOG_EDITION_SCHEMA } from './editionMetadata';
+import { isCatalogEdition } from './editionMetadata';
 
 /** Null until the first response. */
 export const CACHED_CATALOG = defineLocalValue<CatalogEdition[] | null>('editionCatalog', null);
@@ -19,7 +17,7 @@ export async function fetchCatalog({ api, store }: Services, signal: AbortSignal
   if (!Array.isArray(data)) {
     throw new DownloadError('server', `GET /editions returned no list, with status ${response.status}`);
   }
-  const catalog = data.filter((entry): entry is CatalogEdition => v.is(CATALOG_EDITION_SCHEMA, entry));
+  const catalog = data.filter(isCatalogEdition);
   // Without its cache the catalog is still usable, and an install reports a full disk itself.
   await store.putDocument(CACHED_CATALOG, catalog).catch(console.warn);
   return catalog;

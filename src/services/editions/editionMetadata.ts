@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import type { CatalogEdition } from '@/domain/editions';
 import { LANGUAGES } from '@/domain/language';
 
 /** The fields that a catalog entry and a pack manifest share. */
@@ -15,9 +16,13 @@ export const EDITION_METADATA = {
   version: v.pipe(v.number(), v.integer()),
 };
 
-export const CATALOG_EDITION_SCHEMA = v.object({
+const CATALOG_EDITION_SCHEMA = v.object({
   ...EDITION_METADATA,
   testaments: v.array(v.picklist(['OT', 'NT'])),
   sizeBytes: v.pipe(v.number(), v.integer(), v.minValue(1)),
   sha256: v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/)),
 });
+
+export function isCatalogEdition(entry: unknown): entry is CatalogEdition {
+  return v.is(CATALOG_EDITION_SCHEMA, entry);
+}
