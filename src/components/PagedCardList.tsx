@@ -13,6 +13,8 @@ import { SkeletonList } from './Skeleton';
 
 /** A restored or new first item must come into view, not stay above it. */
 const POSITION_MAINTENANCE = { disabled: true };
+/** FlashList's default renders and measures the first screenful two cards at a time. */
+const FIRST_RENDER_PROPS = { initialDrawBatchSize: 8 };
 const KEYBOARD_PROPS = { keyboardDismissMode: 'on-drag', keyboardShouldPersistTaps: 'handled' } as const;
 
 interface PagedCardListProps<Item> {
@@ -64,6 +66,7 @@ export function PagedCardList<Item>({
           isError && !isEmpty ? <RetryBanner message={t('common.loadFailedMessage')} onRetry={retry} /> : null
         }
         maintainVisibleContentPosition={POSITION_MAINTENANCE}
+        overrideProps={FIRST_RENDER_PROPS}
         onEndReached={loadMore}
         onEndReachedThreshold={1}
         contentContainerStyle={contentStyle}
