@@ -1,4 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
@@ -27,9 +28,13 @@ export function Skeleton({
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(OPACITY.skeleton, { duration: DURATION.long }), -1, true));
-  }, [opacity]);
+  // A covered screen postpones its queries, so its skeletons can stay for as long as the app is open.
+  useFocusEffect(
+    useCallback(() => {
+      opacity.set(withRepeat(withTiming(OPACITY.skeleton, { duration: DURATION.long }), -1, true));
+      return () => opacity.set(1);
+    }, [opacity]),
+  );
 
   return (
     <Animated.View

@@ -81,3 +81,12 @@ describe.each(['unknown', 'book/%E0%A4%A', 'library?segment=%'])('the unreadable
     expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
   });
 });
+
+it('does not animate the skeletons of the tab that a link covers', async () => {
+  const withRepeat = jest.spyOn(jest.requireMock('react-native-reanimated'), 'withRepeat');
+
+  await launchApp(await createDevice(), 'settings/about');
+  await screen.findByLabelText('Loading', { includeHiddenElements: true });
+
+  expect(withRepeat).not.toHaveBeenCalled();
+});
