@@ -10,7 +10,14 @@ import {
   parseAnchor,
   type ReaderTarget,
 } from '@/domain/readerTarget';
-import { type Anchor, type Chapter, getPrimaryRef, type Verse, type VerseRef } from '@/domain/scripture';
+import {
+  type Anchor,
+  type Chapter,
+  type ChapterRef,
+  getPrimaryRef,
+  type Verse,
+  type VerseRef,
+} from '@/domain/scripture';
 import type { ReaderParams } from '@/navigation/routes';
 import { convertToCanonical } from '@/services/readerChapters';
 import { saveReadingPosition } from '@/services/readingPositions';
@@ -38,6 +45,7 @@ export interface ReaderLocation {
   visitKey: string;
   isError: boolean;
   retry: () => void;
+  /** Its identity is stable during a visit. */
   openChapter: (chapter: ChapterOutline) => void;
   /** `ref` is canonical. */
   openVerse: (ref: VerseRef) => void;
@@ -49,6 +57,14 @@ function parseLocation(params: Partial<ReaderParams> = {}): Location {
   const anchor = parseAnchor(params);
   const { editionId, shouldFlash } = params;
   return editionId ? { printed: { editionId, anchor }, shouldFlash } : { canonical: anchor, shouldFlash };
+}
+
+function createPrinted(
+  editionId: string,
+  { bookId, chapter }: ChapterRef,
+  verse: number | null,
+): Location['printed'] {
+  return { editionId, anchor: { bookId, chapter, verse } };
 }
 
 /** Holds what the Reader shows, and saves it as the reading position when the reader moves it. */
@@ -85,17 +101,23 @@ export function useReaderLocation(params: ReaderParams | undefined): ReaderLocat
   useAppStateChange(() => savePosition.flush());
   useFocusEffect(useCallback(() => () => savePosition.flush(), [savePosition]));
 
-  function openLocation(location: Location & { canonical: VerseRef }): void {
-    // The pending position may belong to another book, which keeps its own.
-    savePosition.flush();
-    setVisit({ id: visit.id + 1, params, location });
-    savePosition(visit.id + 1, location);
-  }
-
-  const createPrinted = ({ bookId, chapter }: Chapter | ChapterOutline, verse: number | null) => ({
-    editionId: edition.id,
-    anchor: { bookId, chapter, verse },
-  });
+  const openLocation = useCallback(
+    (location: Location & { canonical: VerseRef }) => {
+      // The pending position may belong to another book, which keeps its own.
+      savePosition.flush();
+      setVisit({ id: visit.id + 1, params, location });
+      savePosition(visit.id + 1, location);
+    },
+    [savePosition, visit.id, params],
+  );
+  const openChapter = useCallback(
+    (chapter: ChapterOutline) =>
+      openLocation({
+        printed: createPrinted(edition.id, chapter, null),
+        canonical: findOpeningVerse(outline, chapter),
+      }),
+    [openLocation, edition.id, outline],
+  );
 
   return {
     target,
@@ -103,12 +125,11 @@ export function useReaderLocation(params: ReaderParams | undefined): ReaderLocat
     visitKey: `${edition.sha256} ${visit.id}`,
     isError: !anchor && conversion.isError,
     retry: () => void conversion.refetch(),
-    openChapter: (chapter) =>
-      openLocation({ printed: createPrinted(chapter, null), canonical: findOpeningVerse(outline, chapter) }),
+    openChapter,
     openVerse: (ref) => openLocation({ canonical: ref }),
     recordScroll: (chapter, verse) =>
       savePosition(visit.id, {
-        printed: createPrinted(chapter, verse.verse),
+        printed: createPrinted(edition.id, chapter, verse.verse),
         canonical: getPrimaryRef(chapter, verse),
       }),
   };

@@ -1,6 +1,11 @@
 import { type RefObject, useCallback, useEffect, useRef, useState } from 'react';
-import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native';
-import { type SharedValue, useReducedMotion } from 'react-native-reanimated';
+import {
+  AccessibilityInfo,
+  type Animated,
+  type LayoutChangeEvent,
+  type ScrollView,
+  type ScrollViewProps,
+} from 'react-native';
 
 import { ScrollTracker, type UserScroll } from '@/domain/ScrollTracker';
 
@@ -22,7 +27,7 @@ interface VerseScrollOptions {
   rowCount: number;
   initialRowIndex: number;
   /** Receives how far the chapter is scrolled, from 0 to 1. */
-  progress: SharedValue<number>;
+  progress: Animated.Value;
   onUserScroll: (scroll: UserScroll) => void;
 }
 
@@ -33,10 +38,13 @@ export function useVerseScroll(
 ): VerseScroll {
   const [tracker] = useState(() => new ScrollTracker(rowCount, initialRowIndex));
   const [isPositioned, setIsPositioned] = useState(initialRowIndex === 0);
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useRef(false);
   const frameId = useRef<number>(undefined);
 
-  useEffect(() => progress.set(0), [progress]);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then((isEnabled) => (isMotionReduced.current = isEnabled));
+  }, []);
+  useEffect(() => progress.setValue(0), [progress]);
   useEffect(
     () => () => {
       if (frameId.current !== undefined) cancelAnimationFrame(frameId.current);
@@ -56,7 +64,7 @@ export function useVerseScroll(
         if (y !== null) scrollRef.current?.scrollTo({ y, animated: false });
         if (tracker.canRestore) setIsPositioned(true);
         // The rows below the anchor can be measured after the restore's scroll event.
-        progress.set(tracker.progress);
+        progress.setValue(tracker.progress);
       });
     },
     [tracker, scrollRef, progress],
@@ -70,9 +78,9 @@ export function useVerseScroll(
   const revealRow = useCallback(
     (rowIndex: number, coveredHeight: number) => {
       const y = tracker.requestReveal(rowIndex, coveredHeight);
-      if (y !== null) scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+      if (y !== null) scrollRef.current?.scrollTo({ y, animated: !isMotionReduced.current });
     },
-    [tracker, scrollRef, isMotionReduced],
+    [tracker, scrollRef],
   );
 
   const scrollProps: ScrollViewProps = {
@@ -90,7 +98,7 @@ export function useVerseScroll(
         viewportHeight: layoutMeasurement.height,
         isRestorePending: frameId.current !== undefined,
       });
-      progress.set(tracker.progress);
+      progress.setValue(tracker.progress);
       if (userScroll) onUserScroll(userScroll);
     },
   };

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { press } from '../launchApp';
+import { launchApp, press } from '../launchApp';
 import { layOutChapter, openPsalm23, scrollToVerse, selectVerse, waitForPositions } from '../readerDriver';
+import { createDevice } from '../testDevice';
 
 const mockRenderedVerses = [];
 jest.mock('@/components/reader/VerseRow', () => {
@@ -38,4 +39,14 @@ describe('rendering', () => {
 
     expect(mockRenderedVerses).toEqual([]);
   });
+});
+
+it('fills the scroll indicator of a chapter that opens at its last verse', async () => {
+  await launchApp(await createDevice(), 'read/PSA/23/6');
+
+  await layOutChapter();
+
+  await waitFor(() =>
+    expect(screen.getByTestId('scroll-progress')).toHaveStyle({ transform: [{ scaleX: 1 }] }),
+  );
 });

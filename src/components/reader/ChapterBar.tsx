@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { Animated, View } from 'react-native';
 
 import { CONTENT_COLUMN, MAX_FONT_SCALE, scaleSize, SPACING } from '@/constants/design';
 import type { ChapterOutline } from '@/domain/outline';
@@ -25,7 +24,7 @@ const LINK_RESERVED_WIDTH = scaleSize(40);
 interface ChapterBarProps extends AdjacentChapters {
   /** Removes the bar while the verse sheet is over it, so that its controls take no focus. */
   isCovered: boolean;
-  progress: SharedValue<number>;
+  progress: Animated.Value;
   onOpenChapter: (chapter: ChapterOutline) => void;
   /** The control between the two links. */
   children: ReactNode;
@@ -67,10 +66,12 @@ const ScrollProgress = memo(function ScrollProgress({
 }: Pick<ChapterBarProps, 'progress'>): ReactNode {
   const styles = useStyles();
   const transformOrigin = useLayoutDirection() === 'rtl' ? 'right' : 'left';
-  const progressStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
   return (
     <View style={styles.track}>
-      <Animated.View style={[styles.indicator, { transformOrigin }, progressStyle]} />
+      <Animated.View
+        testID="scroll-progress"
+        style={[styles.indicator, { transformOrigin, transform: [{ scaleX: progress }] }]}
+      />
     </View>
   );
 });

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CONTENT_COLUMN, SIZE, SPACING } from '@/constants/design';
+import { CONTENT_COLUMN, DURATION, SIZE, SPACING } from '@/constants/design';
 
+import { Delayed } from '../Delayed';
 import { Skeleton } from '../Skeleton';
 import { SkeletonGroup } from '../SkeletonGroup';
 
 const LINE_WIDTHS = ['100%', '94%', '58%', '100%', '97%', '90%', '36%', '100%', '72%'] as const;
 
-export function ChapterSkeleton(): ReactNode {
+function SkeletonLines(): ReactNode {
   return (
-    <SkeletonGroup style={styles.container}>
+    <>
       <View style={styles.heading}>
         <Skeleton width={SIZE.row} height={SPACING.md} />
         <Skeleton width={SIZE.tileLarge} height={SIZE.tileLarge} />
@@ -18,6 +19,17 @@ export function ChapterSkeleton(): ReactNode {
       {LINE_WIDTHS.map((width, index) => (
         <Skeleton key={index} width={width} />
       ))}
+    </>
+  );
+}
+
+/** A chapter usually loads before the delay ends, so the lines neither flash nor hold up its render. */
+export function ChapterSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup style={styles.container}>
+      <Delayed delayMs={DURATION.medium}>
+        <SkeletonLines />
+      </Delayed>
     </SkeletonGroup>
   );
 }

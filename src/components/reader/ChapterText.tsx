@@ -1,7 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
+import { type Animated, ScrollView, StyleSheet } from 'react-native';
 
 import { CONTENT_COLUMN } from '@/constants/design';
 import type { AnnotatedChapter } from '@/domain/annotatedChapter';
@@ -24,7 +23,7 @@ interface ChapterTextProps {
   presentation: VersePresentation;
   /** The height of the verse sheet, which the last selected verse scrolls clear of. */
   sheetHeight: number;
-  progress: SharedValue<number>;
+  progress: Animated.Value;
   footer: ReactNode;
   onUserScroll: (scroll: UserScroll) => void;
   onOpenNotes: () => void;

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
+import { Animated } from 'react-native';
 
 import { type AnnotatedChapter, listVerseNotes } from '@/domain/annotatedChapter';
 import type { AdjacentChapters, ReaderTarget } from '@/domain/readerTarget';
@@ -39,7 +39,7 @@ export function ChapterView(props: ChapterViewProps): ReactNode {
   const selection = useVerseSelection(visitKey);
   const presentation = useVersePresentation();
   const [sheetHeight, setSheetHeight] = useState(0);
-  const progress = useSharedValue(0);
+  const [progress] = useState(() => new Animated.Value(0));
   const selectedVerses = chapter.verses.filter((_, index) => selection.selectedIndexes.includes(index));
   const hasSelection = selectedVerses.length > 0;
   // A height left from the last selection would scroll the next one before the viewport gains the bar's height.

@@ -1,20 +1,13 @@
-import { memo, type ReactNode, useEffect } from 'react';
-import { Pressable, StyleSheet, Text, type TextStyle } from 'react-native';
-import Animated, {
-  ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from 'react-native-reanimated';
+import { memo, type ReactNode } from 'react';
+import { Pressable, Text, type TextStyle } from 'react-native';
 
-import { BORDER_WIDTH, DURATION, OPACITY, SIZE, SPACING } from '@/constants/design';
+import { BORDER_WIDTH, OPACITY, SIZE, SPACING } from '@/constants/design';
 import type { HighlightColor } from '@/domain/records';
 import { createStyleHook, useTheme } from '@/hooks/useTheme';
 
 import { Icon } from '../Icon';
+import { VerseFlash } from './VerseFlash';
 
-const FLASH_HOLD_MS = 2000;
 /** Keeps the start of a scroll from showing the pressed state. */
 const PRESS_DELAY_MS = 80;
 const NUMBER_GAP = '\u00A0\u00A0\u00A0';
@@ -42,17 +35,6 @@ interface VerseRowProps {
   onPress: (index: number) => void;
   onLongPress: (index: number) => void;
   onHeightChange: (index: number, height: number) => void;
-}
-
-function VerseFlash(): ReactNode {
-  const styles = useStyles();
-  const opacity = useSharedValue(1);
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => {
-    // Reduced motion would otherwise skip the delay, and the mark with it.
-    opacity.set(withDelay(FLASH_HOLD_MS, withTiming(0, { duration: DURATION.long }), ReduceMotion.Never));
-  }, [opacity]);
-  return <Animated.View testID="verse-flash" style={[styles.flash, fadeStyle]} />;
 }
 
 export const VerseRow = memo(function VerseRow(props: VerseRowProps): ReactNode {
@@ -84,7 +66,7 @@ export const VerseRow = memo(function VerseRow(props: VerseRowProps): ReactNode 
         pressed && styles.pressed,
       ]}
     >
-      {props.isFlashed && <VerseFlash />}
+      {props.isFlashed && <VerseFlash style={styles.marked} />}
       <Text style={presentation.textStyle}>
         <Text style={presentation.numberStyle}>{`${number}${NUMBER_GAP}`}</Text>
         {text}
@@ -108,6 +90,6 @@ const useStyles = createStyleHook(({ colors }) => {
     row: { minHeight: SIZE.touchTarget, paddingHorizontal, paddingVertical: SPACING.sm },
     selected: { ...marked, paddingStart: paddingHorizontal - BORDER_WIDTH.marker },
     pressed: { opacity: OPACITY.pressed },
-    flash: { ...StyleSheet.absoluteFill, ...marked, pointerEvents: 'none' },
+    marked,
   };
 });
