@@ -1,9 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/design';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { PagedList } from '@/hooks/useStoreQuery';
 
 import { ErrorState } from './ErrorState';
@@ -13,8 +14,8 @@ import { SkeletonList } from './Skeleton';
 
 /** A restored or new first item must come into view, not stay above it. */
 const POSITION_MAINTENANCE = { disabled: true };
-/** FlashList's default renders and measures the first screenful two cards at a time. */
-const FIRST_RENDER_PROPS = { initialDrawBatchSize: 8 };
+/** Longer than the pause between two keystrokes. */
+const REMAINING_ITEMS_DELAY_MS = 250;
 const KEYBOARD_PROPS = { keyboardDismissMode: 'on-drag', keyboardShouldPersistTaps: 'handled' } as const;
 
 interface PagedCardListProps<Item> {
@@ -27,6 +28,11 @@ interface PagedCardListProps<Item> {
   emptyState: ReactNode;
   /** The list returns to its top when this changes. */
   scrollResetKey?: string;
+  /**
+   * For a list that changes with each keystroke: this many items render in one pass, without FlashList's measuring
+   * passes, and the others once `scrollResetKey` has stopped changing. It must be less than a page.
+   */
+  leadingCount?: number;
   /** The default suits a list below filters or segments. */
   paddingTop?: number;
 }
@@ -40,6 +46,7 @@ export function PagedCardList<Item>({
   header,
   emptyState,
   scrollResetKey,
+  leadingCount = 0,
   paddingTop = SPACING.sm,
 }: PagedCardListProps<Item>): ReactNode {
   const { t } = useTranslation();
@@ -50,6 +57,18 @@ export function PagedCardList<Item>({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
+  const debouncedKey = useDebouncedValue(scrollResetKey, REMAINING_ITEMS_DELAY_MS);
+  const isPostponed = leadingCount > 0 && debouncedKey !== scrollResetKey;
+  const remainingItems = useMemo(
+    () => (isPostponed ? [] : items?.slice(leadingCount)),
+    [items, leadingCount, isPostponed],
+  );
+  const renderCard = (item: Item, key?: number): ReactElement => (
+    <View key={key} style={styles.item}>
+      {renderItem(item)}
+    </View>
+  );
+
   const isEmpty = !items?.length;
   // The list stays mounted while it is empty, so that its first items do not wait for its own mount and layout.
   return (
@@ -57,16 +76,22 @@ export function PagedCardList<Item>({
       <FlashList
         {...KEYBOARD_PROPS}
         ref={listRef}
-        data={items}
+        data={remainingItems}
         keyExtractor={getKey}
         getItemType={getItemType}
-        renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
-        ListHeaderComponent={isEmpty ? null : header}
+        renderItem={({ item }) => renderCard(item)}
+        ListHeaderComponent={
+          isEmpty ? null : (
+            <>
+              {header}
+              {items.slice(0, leadingCount).map(renderCard)}
+            </>
+          )
+        }
         ListFooterComponent={
           isError && !isEmpty ? <RetryBanner message={t('common.loadFailedMessage')} onRetry={retry} /> : null
         }
         maintainVisibleContentPosition={POSITION_MAINTENANCE}
-        overrideProps={FIRST_RENDER_PROPS}
         onEndReached={loadMore}
         onEndReachedThreshold={1}
         contentContainerStyle={contentStyle}

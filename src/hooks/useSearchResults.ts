@@ -10,6 +10,8 @@ import type { PagedList } from './useStoreQuery';
 
 /** A little over two screens: each item can need another chapter from the database. */
 const RESULT_PAGE_SIZE = 12;
+/** The results that fill a phone's screen. */
+export const SCREENFUL_RESULT_COUNT = 6;
 const NO_ITEMS: never[] = [];
 
 /** How long an index of several megabytes stays in memory after its screen closes. */

@@ -11,6 +11,7 @@ import { SearchIntroduction } from '@/components/search/SearchIntroduction';
 import { SearchLayout } from '@/components/search/SearchLayout';
 import { useJournalSearch } from '@/hooks/useJournalSearch';
 import { useSearchInput } from '@/hooks/useSearchInput';
+import { SCREENFUL_RESULT_COUNT } from '@/hooks/useSearchResults';
 
 const TYPE_FILTERS = ['all', 'reflection', 'note'] as const;
 
@@ -39,6 +40,7 @@ export function JournalSearchScreen(): ReactNode {
     >
       <PagedCardList
         list={results}
+        leadingCount={SCREENFUL_RESULT_COUNT}
         scrollResetKey={results.searchKey}
         getKey={({ item }) => item.id}
         getItemType={({ item }) => item.type}

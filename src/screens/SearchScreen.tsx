@@ -16,6 +16,7 @@ import { useOpenAnchor } from '@/hooks/useOpenAnchor';
 import { useActiveEdition } from '@/hooks/usePreferences';
 import { type MatchedPassage, useReferenceJump, useScriptureSearch } from '@/hooks/useScriptureSearch';
 import { useSearchInput } from '@/hooks/useSearchInput';
+import { SCREENFUL_RESULT_COUNT } from '@/hooks/useSearchResults';
 import { useWrite } from '@/hooks/useWrite';
 import { addRecentSearch } from '@/services/search/recentSearches';
 import { findReferenceJump, type SearchScope } from '@/services/search/scriptureSearch';
@@ -61,6 +62,7 @@ export function SearchScreen(): ReactNode {
     >
       <PagedCardList<MatchedPassage>
         list={results}
+        leadingCount={SCREENFUL_RESULT_COUNT}
         scrollResetKey={results.searchKey}
         getKey={({ passage }) => toVerseKey(passage)}
         renderItem={(match) => <MatchedPassageCard match={match} onOpen={openResult} />}

@@ -75,6 +75,13 @@ it('counts the matches beyond the first page', async () => {
   expect(await screen.findByText(/^6,\d{3} verses$/)).toBeOnTheScreen();
 });
 
+it('lists the results after the first screenful once each, in order', async () => {
+  await searchOn(await createDevice(), 'god');
+
+  const expected = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10].map((verse) => `Genesis 1:${verse}`);
+  await waitFor(async () => expect((await listResultReferences()).slice(0, 10)).toEqual(expected));
+});
+
 it('does not read the search text again for the next keystroke', async () => {
   await searchOn(await createPortugueseDevice(), 'amor');
   await screen.findByText('2 verses');

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CONTENT_COLUMN, DURATION, SIZE, SPACING } from '@/constants/design';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
-import { Delayed } from '../Delayed';
 import { Skeleton } from '../Skeleton';
 import { SkeletonGroup } from '../SkeletonGroup';
 
@@ -25,13 +25,8 @@ function SkeletonLines(): ReactNode {
 
 /** A chapter usually loads before the delay ends, so the lines neither flash nor hold up its render. */
 export function ChapterSkeleton(): ReactNode {
-  return (
-    <SkeletonGroup style={styles.container}>
-      <Delayed delayMs={DURATION.medium}>
-        <SkeletonLines />
-      </Delayed>
-    </SkeletonGroup>
-  );
+  const hasLines = useDebouncedValue(true, DURATION.medium);
+  return <SkeletonGroup style={styles.container}>{hasLines && <SkeletonLines />}</SkeletonGroup>;
 }
 
 const styles = StyleSheet.create({

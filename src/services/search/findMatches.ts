@@ -3,8 +3,8 @@ import { MATCH_RANKS, rankText, type SearchQuery } from '@/domain/searchQuery';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 
 const BATCH_SIZE = 500;
-/** One frame. After that long, the scan lets pending keystrokes run. */
-const MAX_BLOCKING_TIME_MS = 16;
+/** After that long, the scan lets pending keystrokes run. A text field shows them without waiting for it. */
+const MAX_BLOCKING_TIME_MS = 50;
 
 /** Returns the matching `entries`, best rank first and otherwise in their order. An aborted scan returns none. */
 export async function findMatches<Entry extends { paddedText: string }>(
