@@ -76,11 +76,13 @@ export function Screen({ contentStyle, children, ...props }: ScreenProps): React
 /** A padded, scrolling screen that spaces its children. */
 export function ScrollScreen({ contentStyle, children, ...props }: ScreenProps): ReactNode {
   const paddingStyle = useListContentStyle();
+  // The keyboard would cover the inset's share of the viewport, where a focused field can scroll to.
+  const bottomInset = useBottomInset();
   return (
     <ScreenFrame {...props}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        style={styles.fill}
+        style={[styles.fill, props.hasTextField && { marginBottom: bottomInset }]}
         contentContainerStyle={[styles.column, styles.scrollContent, paddingStyle, contentStyle]}
       >
         {children}

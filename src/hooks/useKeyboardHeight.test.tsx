@@ -37,6 +37,15 @@ it('takes the reported height on Android, which already leaves out the navigatio
   expect(height.current).toBe(280);
 });
 
+it('is 0 for a floating keyboard, whose height Android reports as negative', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const height = renderKeyboardHeight();
+
+  sendEvent('keyboardDidShow', -48);
+
+  expect(height.current).toBe(0);
+});
+
 it('counts a keyboard that was open before the mount', () => {
   expect(Keyboard.isVisible()).toBe(false);
   sendEvent('keyboardDidShow');

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, type KeyboardEvent, Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /**
@@ -11,14 +11,10 @@ export function useKeyboardHeight(): number {
   const [height, setHeight] = useState(() => (Keyboard.isVisible() ? Keyboard.metrics()!.height : 0));
 
   useEffect(() => {
-    function animateHeight(event: KeyboardEvent, newHeight: number): void {
-      Keyboard.scheduleLayoutAnimation(event);
-      setHeight(newHeight);
-    }
     // Only iOS sends the events that precede the keyboard's movement.
     const subscriptions = [
-      Keyboard.addListener('keyboardWillShow', (event) => animateHeight(event, event.endCoordinates.height)),
-      Keyboard.addListener('keyboardWillHide', (event) => animateHeight(event, 0)),
+      Keyboard.addListener('keyboardWillShow', (event) => setHeight(event.endCoordinates.height)),
+      Keyboard.addListener('keyboardWillHide', () => setHeight(0)),
       Keyboard.addListener('keyboardDidShow', (event) => setHeight(event.endCoordinates.height)),
       Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
     ];
@@ -26,5 +22,5 @@ export function useKeyboardHeight(): number {
   }, []);
 
   // Android reports the height without its navigation bar, and iOS with its home bar.
-  return Platform.OS === 'ios' ? Math.max(height - insets.bottom, 0) : height;
+  return Math.max(Platform.OS === 'ios' ? height - insets.bottom : height, 0);
 }

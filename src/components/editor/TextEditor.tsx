@@ -1,25 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
-import { BORDER_WIDTH, scaleSize, SPACING } from '@/constants/design';
+import { BORDER_WIDTH } from '@/constants/design';
 import { findTextProblem } from '@/domain/text';
 import { useIsAppLocked } from '@/hooks/useAppLock';
 import type { DraftEditor } from '@/hooks/useDraftEditor';
-import { useInputColors } from '@/hooks/useInputColors';
-import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { createStyleHook } from '@/hooks/useTheme';
 
 import { Button } from '../Button';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { Header } from '../Header';
 import { Screen, useBottomInset } from '../Screen';
-import { detectTextDirection, getProseInputStyle } from '../textStyles';
 import { EditorFooter } from './EditorFooter';
 import { LeaveGuard } from './LeaveGuard';
-
-const MIN_FIELD_HEIGHT = scaleSize(120);
+import { WritingArea } from './WritingArea';
 
 interface TextEditorProps {
   editor: DraftEditor;
@@ -41,13 +37,10 @@ interface TextEditorProps {
 export function TextEditor(props: TextEditorProps): ReactNode {
   const { editor, title, fieldLabel, placeholder, shouldAutoFocus = true, headerActions, prompt } = props;
   const { t } = useTranslation();
-  const inputColors = useInputColors();
   const styles = useStyles();
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
-  const direction = detectTextDirection(editor.text, useLayoutDirection());
   const isAppLocked = useIsAppLocked();
-  const fieldRef = useRef<TextInput>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   // The reader may already have left while a write was in progress.
@@ -93,36 +86,17 @@ export function TextEditor(props: TextEditorProps): ReactNode {
         />
       }
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        style={styles.fill}
-        contentContainerStyle={styles.content}
+      <WritingArea
+        prompt={prompt}
+        aria-label={fieldLabel}
+        value={editor.text}
+        onChangeText={editor.changeText}
+        placeholder={placeholder}
+        // A link can open the editor below the lock screen, where a keyboard would reveal or erase its text.
+        autoFocus={shouldAutoFocus && !isAppLocked}
       >
-        {prompt}
-        <TextInput
-          ref={fieldRef}
-          aria-label={fieldLabel}
-          value={editor.text}
-          onChangeText={editor.changeText}
-          placeholder={placeholder}
-          {...inputColors}
-          // A link can open the editor below the lock screen, where a keyboard would reveal or erase its text.
-          autoFocus={shouldAutoFocus && !isAppLocked}
-          multiline
-          // The field grows, and both platforms then scroll the enclosing view to its caret.
-          scrollEnabled={false}
-          style={[getProseInputStyle({ direction, variant: 'editor' }), styles.field]}
-        />
         {props.children}
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={() => fieldRef.current?.focus()}
-          style={styles.fill}
-        />
-      </ScrollView>
+      </WritingArea>
       <View style={[styles.footer, { paddingBottom: bottomInset }]}>
         <EditorFooter editor={editor} onDiscard={() => setIsConfirmingDiscard(true)} />
       </View>
@@ -146,8 +120,5 @@ export function TextEditor(props: TextEditorProps): ReactNode {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  fill: { flex: 1 },
-  content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg + SPACING.xs },
-  field: { minHeight: MIN_FIELD_HEIGHT, padding: 0, color: colors.text, textAlignVertical: 'top' },
   footer: { borderTopWidth: BORDER_WIDTH.thin, borderColor: colors.border, backgroundColor: colors.surface },
 }));
