@@ -1,4 +1,5 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,6 +33,10 @@ export function TodayScreen(): ReactNode {
   const isLoading = isPending && isPastFirstFrame;
   // The statistics read every record, so they start only once the verse is on the screen.
   const statistics = useJournalStatistics({ enabled: prompt !== undefined && isPastFirstFrame });
+  // Below a screen that a link opened, the lower cards would hold up that screen and have no data.
+  const isFocused = useIsFocused();
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  if (isFocused && !wasFocused) setWasFocused(true);
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <ScrollView style={styles.page}>
@@ -55,13 +60,15 @@ export function TodayScreen(): ReactNode {
           {prompt && (
             <>
               <QuestionCard prompt={prompt} />
-              <Deferred>
-                <UnfinishedDrafts />
-                {prompt.reflection && <LookingBack reflection={prompt.reflection} />}
-                <Counters />
-                <ContinueReading />
-                <ActivePlanRow />
-              </Deferred>
+              {wasFocused && (
+                <Deferred>
+                  <UnfinishedDrafts />
+                  {prompt.reflection && <LookingBack reflection={prompt.reflection} />}
+                  <Counters />
+                  <ContinueReading />
+                  <ActivePlanRow />
+                </Deferred>
+              )}
             </>
           )}
         </View>

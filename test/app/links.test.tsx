@@ -82,11 +82,10 @@ describe.each(['unknown', 'book/%E0%A4%A', 'library?segment=%'])('the unreadable
   });
 });
 
-it('does not animate the skeletons of the tab that a link covers', async () => {
-  const withRepeat = jest.spyOn(jest.requireMock('react-native-reanimated'), 'withRepeat');
-
+it('fills in Today on the way back from the screen that a link opened', async () => {
   await launchApp(await createDevice(), 'settings/about');
-  await screen.findByLabelText('Loading', { includeHiddenElements: true });
 
-  expect(withRepeat).not.toHaveBeenCalled();
+  await press('Back');
+
+  expect(await screen.findByRole('button', { name: 'Start reading, Genesis 1' })).toBeOnTheScreen();
 });
