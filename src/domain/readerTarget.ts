@@ -94,6 +94,12 @@ export function findReaderTarget(
   return { status: 'found', chapter, anchor, isPrinted, isExact: exactChapter !== undefined };
 }
 
+/** Returns the target for the top of `chapter`. */
+export function createChapterTarget(chapter: ChapterOutline): ReaderTarget {
+  const anchor = { bookId: chapter.bookId, chapter: chapter.chapter, verse: null };
+  return { status: 'found', chapter, anchor, isPrinted: true, isExact: true };
+}
+
 /** Returns the index in `chapter.verses` of the target's verse, or of the nearest one. */
 export function findTargetVerse(
   chapter: Chapter,

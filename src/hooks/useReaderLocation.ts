@@ -15,6 +15,7 @@ import {
   type Chapter,
   type ChapterRef,
   getPrimaryRef,
+  toChapterKey,
   type Verse,
   type VerseRef,
 } from '@/domain/scripture';
@@ -37,12 +38,22 @@ interface Location {
   shouldFlash?: boolean;
 }
 
+interface Visit {
+  id: number;
+  params: ReaderParams | undefined;
+  location: Location;
+  /** Defined when the visit began at the top of this printed chapter. */
+  openedChapter?: ChapterRef;
+}
+
 export interface ReaderLocation {
   /** Undefined until another edition's printed numbers are converted. */
   target: ReaderTarget | MissingTarget | undefined;
   shouldFlash: boolean;
   /** Changes with each navigation, also to the chapter that is open, and with the edition. */
   visitKey: string;
+  /** The `visitKey` that `openChapter(chapter)` would give, and that no other navigation gives. */
+  getNextVisitKey: (chapter: ChapterRef) => string;
   isError: boolean;
   retry: () => void;
   /** Its identity is stable during a visit. */
@@ -71,7 +82,7 @@ function createPrinted(
 export function useReaderLocation(params: ReaderParams | undefined): ReaderLocation {
   const { edition, outline } = useActiveEdition();
   const runWrite = useWrite();
-  const [visit, setVisit] = useState(() => ({ id: 0, params, location: parseLocation(params) }));
+  const [visit, setVisit] = useState<Visit>(() => ({ id: 0, params, location: parseLocation(params) }));
   if (visit.params !== params) setVisit({ id: visit.id + 1, params, location: parseLocation(params) });
   const { printed, canonical, shouldFlash = false } = visit.location;
 
@@ -102,27 +113,34 @@ export function useReaderLocation(params: ReaderParams | undefined): ReaderLocat
   useFocusEffect(useCallback(() => () => savePosition.flush(), [savePosition]));
 
   const openLocation = useCallback(
-    (location: Location & { canonical: VerseRef }) => {
+    (location: Location & { canonical: VerseRef }, openedChapter?: ChapterRef) => {
       // The pending position may belong to another book, which keeps its own.
       savePosition.flush();
-      setVisit({ id: visit.id + 1, params, location });
+      setVisit({ id: visit.id + 1, params, location, openedChapter });
       savePosition(visit.id + 1, location);
     },
     [savePosition, visit.id, params],
   );
   const openChapter = useCallback(
     (chapter: ChapterOutline) =>
-      openLocation({
-        printed: createPrinted(edition.id, chapter, null),
-        canonical: findOpeningVerse(outline, chapter),
-      }),
+      openLocation(
+        {
+          printed: createPrinted(edition.id, chapter, null),
+          canonical: findOpeningVerse(outline, chapter),
+        },
+        chapter,
+      ),
     [openLocation, edition.id, outline],
   );
+
+  const createVisitKey = (visitId: number, openedChapter: ChapterRef | undefined): string =>
+    [edition.sha256, visitId, openedChapter && toChapterKey(openedChapter)].join(' ');
 
   return {
     target,
     shouldFlash,
-    visitKey: `${edition.sha256} ${visit.id}`,
+    visitKey: createVisitKey(visit.id, visit.openedChapter),
+    getNextVisitKey: (chapter) => createVisitKey(visit.id + 1, chapter),
     isError: !anchor && conversion.isError,
     retry: () => void conversion.refetch(),
     openChapter,

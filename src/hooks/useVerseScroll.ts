@@ -31,7 +31,7 @@ interface VerseScrollOptions {
   onUserScroll: (scroll: UserScroll) => void;
 }
 
-/** Connects a ScrollView to a ScrollTracker. Scrolling sets no state. */
+/** Connects a ScrollView to a ScrollTracker. Scrolling renders nothing in it. */
 export function useVerseScroll(
   scrollRef: RefObject<ScrollView | null>,
   { rowCount, initialRowIndex, progress, onUserScroll }: VerseScrollOptions,

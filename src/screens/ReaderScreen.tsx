@@ -17,7 +17,7 @@ import { type ChapterOutline, getCanonicalChapter } from '@/domain/outline';
 import { findAdjacentChapters } from '@/domain/readerTarget';
 import type { Note } from '@/domain/records';
 import type { Anchor } from '@/domain/scripture';
-import { useAnnotatedChapter, useChapterLoader, useChapterPrefetch } from '@/hooks/useChapterQueries';
+import { useAnnotatedChapter, useChapterLoader } from '@/hooks/useChapterQueries';
 import { useOpenNoteEditor } from '@/hooks/useOpenTextRecord';
 import { usePendingEditionId } from '@/hooks/usePendingEdition';
 import { useActiveEdition } from '@/hooks/usePreferences';
@@ -42,8 +42,6 @@ export function ReaderScreen({ navigation, route }: StackScreenProps<'Reader'>):
   const target = location.target?.status === 'found' && !pendingEditionId ? location.target : undefined;
   const adjacent = target && findAdjacentChapters(outline, target.chapter);
   const { data: chapter, isError, refetch } = useAnnotatedChapter(target?.chapter);
-  // The read state then arrives with the text, and not in a render of its own.
-  useChapterPrefetch(target ? [target.chapter] : []);
   const loadChapter = useChapterLoader();
 
   // With the chapter loaded, the Reader replaces its text without a skeleton in between.

@@ -36,7 +36,13 @@ function createTouchEvent(previous, current) {
 }
 
 /** Sends one finger's drag through the responder system's steps. Returns whether the Reader took it. */
-async function drag({ dx, dy = 0, startX = width / 2, durationMs = 1200, end = 'onResponderRelease' }) {
+async function simulateDrag({
+  dx,
+  dy = 0,
+  startX = width / 2,
+  durationMs = 1200,
+  end = 'onResponderRelease',
+}) {
   await findVerse(1);
   const getHandlers = () => screen.getByTestId('chapter-swipe').props;
   const [start, ...points] = Array.from({ length: STEP_COUNT + 1 }, (_, step) => {
@@ -63,7 +69,7 @@ it.each([
   const device = await createDevice({ settings: { uiLanguage } });
   await launchApp(device, 'read/JHN/3');
 
-  await drag({ dx });
+  await simulateDrag({ dx });
 
   await waitForPositions(device, [expected]);
 });
@@ -71,17 +77,17 @@ it.each([
 it('turns the page on a short, quick flick', async () => {
   await openPsalm23();
 
-  await drag({ dx: -48, durationMs: 60 });
+  await simulateDrag({ dx: -48, durationMs: 60 });
 
   expect(await findChapter('Psalm 24')).toBeOnTheScreen();
 });
 
 it('turns one page for each swipe', async () => {
   await openPsalm23();
-  await drag({ dx: -120 });
+  await simulateDrag({ dx: -120 });
   await findChapter('Psalm 24');
 
-  await drag({ dx: -120 });
+  await simulateDrag({ dx: -120 });
 
   expect(await findChapter('Psalm 25')).toBeOnTheScreen();
 });
@@ -92,7 +98,7 @@ it.each([
 ])('stays in the chapter after %s', async (_, gesture) => {
   await openPsalm23();
 
-  await drag(gesture);
+  await simulateDrag(gesture);
   await waitForEarlierWrites();
 
   expect(await findChapter('Psalm 23')).toBeOnTheScreen();
@@ -105,7 +111,7 @@ it.each([
 ])('leaves %s to the system', async (_, gesture) => {
   await openPsalm23();
 
-  expect(await drag(gesture)).toBe(false);
+  expect(await simulateDrag(gesture)).toBe(false);
 });
 
 it('takes no swipe while a verse is selected', async () => {
@@ -113,5 +119,5 @@ it('takes no swipe while a verse is selected', async () => {
   await selectVerse(1);
   await screen.findByRole('button', { name: 'Highlight in pink' });
 
-  expect(await drag({ dx: -120 })).toBe(false);
+  expect(await simulateDrag({ dx: -120 })).toBe(false);
 });

@@ -4,7 +4,7 @@ import { openDemo } from './preview';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getVerse = (page, number) => page.getByRole('button', { name: new RegExp(`^${number} \\D{12}`) });
-const getScrollView = (page) => page.getByTestId('chapter-scroll');
+const getScrollView = (page) => page.getByTestId('chapter-scroll').filter({ visible: true });
 
 /** The distance from the top of the Reader's viewport to the top of a verse. */
 async function measureVerseTop(page, number) {

@@ -14,7 +14,9 @@ import { ChapterHeading } from './ChapterHeading';
 import { VerseList } from './VerseList';
 import type { VersePresentation } from './VerseRow';
 
-interface ChapterTextProps {
+export interface ChapterTextProps {
+  /** Renders only the first screenful, for a hidden Activity. */
+  isHidden?: boolean;
   chapter: AnnotatedChapter;
   /** `target` and `shouldFlash` are read on mount only. */
   target: ReaderTarget;
@@ -63,12 +65,14 @@ export function ChapterText(props: ChapterTextProps): ReactNode {
       {...scrollProps}
       ref={scrollRef}
       testID="chapter-scroll"
+      aria-hidden={props.isHidden}
       style={!isPositioned && styles.hidden}
       contentContainerStyle={styles.content}
     >
       {!start.isExact && <SubstitutionNotice />}
       <ChapterHeading chapter={chapter} onOpenNotes={props.onOpenNotes} onLayout={handleHeadingLayout} />
       <VerseList
+        isHidden={props.isHidden}
         verses={chapter.verses}
         initialIndex={start.index}
         flashedIndex={start.shouldFlash && start.isExact ? start.index : null}

@@ -12,8 +12,8 @@ import { useVerseSelection } from '@/hooks/useVerseSelection';
 
 import { ChapterBar } from './ChapterBar';
 import { ChapterEnd } from './ChapterEnd';
+import { ChapterPages } from './ChapterPages';
 import { ChapterSwipe } from './ChapterSwipe';
-import { ChapterText } from './ChapterText';
 import { ReadButton } from './ReadButton';
 import { RereadSheet } from './RereadSheet';
 import { useVersePresentation } from './useVersePresentation';
@@ -53,11 +53,11 @@ export function ChapterView(props: ChapterViewProps): ReactNode {
   return (
     <>
       <ChapterSwipe {...adjacent} isEnabled={!hasSelection} onOpenChapter={openChapter}>
-        <ChapterText
-          key={visitKey}
+        <ChapterPages
+          location={location}
+          next={adjacent.next}
           chapter={chapter}
           target={target}
-          shouldFlash={location.shouldFlash}
           selection={selection}
           presentation={presentation}
           sheetHeight={sheetHeight}

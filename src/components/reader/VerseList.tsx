@@ -15,6 +15,8 @@ const RESERVED_HEIGHT = SIZE.header + SIZE.touchTarget;
 
 interface VerseListProps {
   verses: readonly AnnotatedVerse[];
+  /** Postpones the remaining rows until the list is shown. */
+  isHidden?: boolean;
   initialIndex: number;
   flashedIndex: number | null;
   selection: VerseSelection;
@@ -34,6 +36,7 @@ function countScreenfulRows(verses: readonly AnnotatedVerse[]): number {
 /** Renders up to a screenful past `initialIndex` first, and the remaining rows and `footer` in a later frame. */
 export function VerseList({
   verses,
+  isHidden = false,
   initialIndex,
   flashedIndex,
   selection,
@@ -44,7 +47,7 @@ export function VerseList({
   // This space lets any verse scroll to the top. It is in the first frame too: a later correction would be
   // visible, and Android can run it before it mounts the taller content.
   const footerHeight = useWindowDimensions().height - RESERVED_HEIGHT;
-  const isComplete = useDeferredValue(true, false);
+  const isComplete = useDeferredValue(!isHidden, false);
   const renderedVerses = isComplete
     ? verses
     : verses.slice(0, initialIndex + countScreenfulRows(verses.slice(initialIndex)));
