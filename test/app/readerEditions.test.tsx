@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp } from '../launchApp';
+import { addHighlight } from '../factories';
+import { launchApp, press } from '../launchApp';
 import { findChapter, findVerse, layOutChapter, scrollToVerse, switchEdition } from '../readerDriver';
 import { createDevice } from '../testDevice';
 
@@ -38,4 +39,24 @@ it.each([
   await findVerse(16);
 
   expect(screen.getByText(text)).toHaveStyle(style);
+});
+
+it('keeps the highlights of a later chapter through several changes of edition', async () => {
+  const device = await createDevice({ editionIds: ['en-kjv', 'en-dra'] });
+  await addHighlight(device, 'PSA 25:1', 'blue');
+  await launchApp(device, 'read/PSA/23');
+  await findChapter('Psalm 23');
+  for (const [name, reference] of [
+    [/^Douay-Rheims/, 'Psalm 22'],
+    [/^King James/, 'Psalm 23'],
+    [/^Douay-Rheims/, 'Psalm 22'],
+  ]) {
+    await switchEdition(name);
+    await screen.findByText(`End of ${reference}`);
+  }
+
+  await press('Next chapter, Psalm 23');
+  await press('Next chapter, Psalm 24');
+
+  expect(await screen.findByLabelText(/^1 .*Highlighted in blue$/)).toBeOnTheScreen();
 });

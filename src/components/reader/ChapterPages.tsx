@@ -17,14 +17,15 @@ interface ChapterPagesProps extends Omit<ChapterTextProps, 'shouldFlash' | 'isHi
  * the key of the visit that would open it, so a page turn reveals it and any other navigation discards it.
  */
 export function ChapterPages({ location, next, ...textProps }: ChapterPagesProps): ReactNode {
-  const deferredNext = useDeferredValue<ChapterOutline | null | undefined>(next, null) ?? undefined;
-  const { data: nextChapter } = useAnnotatedChapter(deferredNext);
+  // The deferred value only gives the timing: it can still be a chapter of the previous edition.
+  const isPastFirstFrame = useDeferredValue<ChapterOutline | null | undefined>(next, null) === next;
+  const { data: nextChapter } = useAnnotatedChapter(isPastFirstFrame ? next : undefined);
   return (
     <>
       <Activity key={location.visitKey}>
         <ChapterText {...textProps} shouldFlash={location.shouldFlash} />
       </Activity>
-      {nextChapter && next && next === deferredNext && (
+      {next && nextChapter && (
         <Activity key={location.getNextVisitKey(nextChapter)} mode="hidden">
           <ChapterText
             {...textProps}

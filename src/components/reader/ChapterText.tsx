@@ -65,6 +65,7 @@ export function ChapterText(props: ChapterTextProps): ReactNode {
       {...scrollProps}
       ref={scrollRef}
       testID="chapter-scroll"
+      // Jest's renderer does not apply the `display: none` of a hidden Activity.
       aria-hidden={props.isHidden}
       style={!isPositioned && styles.hidden}
       contentContainerStyle={styles.content}
