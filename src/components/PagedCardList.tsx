@@ -92,7 +92,8 @@ export function PagedCardList<Item>({
           isError && !isEmpty ? <RetryBanner message={t('common.loadFailedMessage')} onRetry={retry} /> : null
         }
         maintainVisibleContentPosition={POSITION_MAINTENANCE}
-        onEndReached={loadMore}
+        // Without its data, the list is always near its end.
+        onEndReached={isPostponed ? undefined : loadMore}
         onEndReachedThreshold={1}
         contentContainerStyle={contentStyle}
       />
