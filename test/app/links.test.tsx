@@ -82,6 +82,16 @@ describe.each(['unknown', 'book/%E0%A4%A', 'library?segment=%'])('the unreadable
   });
 });
 
+it('leaves out Today’s lower cards below the screen that a link opened', async () => {
+  await launchApp(await createDevice(), 'read/PSA/23');
+  const options = { includeHiddenElements: true };
+
+  await screen.findByText('Read in context', options);
+  await screen.findByText('End of Psalm 23');
+
+  expect(screen.queryByText(/^chapters read$/i, options)).toBeNull();
+});
+
 it('fills in Today on the way back from the screen that a link opened', async () => {
   await launchApp(await createDevice(), 'settings/about');
 

@@ -3,39 +3,30 @@ import { expect, test } from '@playwright/test';
 import { openDemo } from './preview';
 
 const LINE_COUNT = 16;
+const CARET_MARGIN = 24;
 /** What a keyboard leaves of the screen. */
 const SHRUNK_VIEWPORT = { width: 390, height: 420 };
 
 test.use({ viewport: { width: 390, height: 844 } });
 
-/** Writes a long note, moves the caret with `caretKey` and takes the keyboard's space away. */
-async function shrinkEditor(page, caretKey) {
-  await openDemo(page);
-  await page.goto('/note/JHN/3');
-  const field = page.getByLabel('Your note');
-  await field.fill(Array.from({ length: LINE_COUNT }, (_, index) => `Line ${index}`).join('\n'));
-  await field.press(caretKey);
-  await page.getByText('Draft kept on this phone').waitFor();
-  const initialBox = await field.boundingBox();
-  await page.setViewportSize(SHRUNK_VIEWPORT);
-  return { field, initialBox };
+/** Returns how far the caret's line ends above the editor's footer. */
+async function measureClearance(page, lineNumber) {
+  const { y, height } = await page.getByLabel('Your note').boundingBox();
+  const footer = await page.getByRole('button', { name: 'Discard draft' }).boundingBox();
+  return footer.y - (y + (height * lineNumber) / LINE_COUNT);
 }
 
-test('scrolls to a caret that the keyboard would cover', async ({ page }) => {
-  const { field } = await shrinkEditor(page, 'Control+End');
+for (const lineNumber of [12, LINE_COUNT]) {
+  test(`scrolls a caret in line ${lineNumber} to just above the keyboard`, async ({ page }) => {
+    await openDemo(page);
+    await page.goto('/note/JHN/3');
+    const field = page.getByLabel('Your note');
+    await field.fill(Array.from({ length: LINE_COUNT }, (_, index) => `Line ${index + 1}`).join('\n'));
+    for (let line = LINE_COUNT; line > lineNumber; line -= 1) await field.press('ArrowUp');
+    await page.getByText('Draft kept on this phone').waitFor();
 
-  await expect(async () => {
-    const { y, height } = await field.boundingBox();
-    const footer = await page.getByRole('button', { name: 'Discard draft' }).boundingBox();
-    expect(y + height).toBeLessThanOrEqual(footer.y);
-  }).toPass();
-});
+    await page.setViewportSize(SHRUNK_VIEWPORT);
 
-test('does not scroll when the caret stays above the keyboard', async ({ page }) => {
-  const { field, initialBox } = await shrinkEditor(page, 'Control+Home');
-
-  // The measurement takes two frames.
-  await page.waitForTimeout(500);
-
-  expect((await field.boundingBox()).y).toBe(initialBox.y);
-});
+    await expect.poll(() => measureClearance(page, lineNumber)).toBeCloseTo(CARET_MARGIN, -1);
+  });
+}

@@ -18,6 +18,8 @@ import { detectTextDirection, getProseInputStyle } from '../textStyles';
 
 const MIN_FIELD_HEIGHT = scaleSize(120);
 const SCROLL_EVENT_THROTTLE_MS = 16;
+/** iOS can announce the keyboard before the focus and the selection of the tap that opened it. */
+const CARET_DELAY_MS = 150;
 /** Gives an empty last line its height. */
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -45,21 +47,24 @@ export function WritingArea({ prompt, children, ...fieldProps }: WritingAreaProp
   const fieldRef = useRef<TextInput>(null);
   const layout = useRef({ offset: 0, viewportHeight: 0, fieldTop: 0 });
   // Until a selection is reported, the caret is at the end.
-  const caretIndex = useRef<number>(undefined);
-  const [textBeforeCaret, setTextBeforeCaret] = useState<string | null>(null);
+  const caretIndex = useRef(Infinity);
+  const [measuredLength, setMeasuredLength] = useState<number | null>(null);
+
+  function measureCaret(): void {
+    if (fieldRef.current?.isFocused()) setMeasuredLength(caretIndex.current);
+  }
 
   function handleViewportLayout({ nativeEvent }: LayoutChangeEvent): void {
     const hasShrunk = nativeEvent.layout.height < layout.current.viewportHeight;
     layout.current.viewportHeight = nativeEvent.layout.height;
-    if (hasShrunk && fieldRef.current?.isFocused())
-      setTextBeforeCaret(fieldProps.value.slice(0, caretIndex.current));
+    if (hasShrunk) setTimeout(measureCaret, CARET_DELAY_MS);
   }
 
   function revealCaret({ nativeEvent }: LayoutChangeEvent): void {
     const { offset, viewportHeight, fieldTop } = layout.current;
     const y = fieldTop + nativeEvent.layout.height + SPACING.xl - viewportHeight;
     if (y > offset) scrollRef.current?.scrollTo({ y, animated: false });
-    setTextBeforeCaret(null);
+    setMeasuredLength(null);
   }
 
   return (
@@ -84,9 +89,9 @@ export function WritingArea({ prompt, children, ...fieldProps }: WritingAreaProp
           onSelectionChange={({ nativeEvent }) => (caretIndex.current = nativeEvent.selection.end)}
           style={[textStyle, styles.field]}
         />
-        {textBeforeCaret !== null && (
+        {measuredLength !== null && (
           <Text aria-hidden onLayout={revealCaret} style={[textStyle, styles.copy]}>
-            {textBeforeCaret + NO_BREAK_SPACE}
+            {fieldProps.value.slice(0, measuredLength) + NO_BREAK_SPACE}
           </Text>
         )}
       </View>
