@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
@@ -34,12 +35,15 @@ export function LibraryScreen({ navigation, route }: TabScreenProps<'Library'>):
         onChange={(value) => navigation.setParams({ segment: value })}
         style={styles.segments}
       />
-      {segment === 'favorites' && (
-        <SavedVerseList type="favorite" emptyState={<LibraryEmptyState segment="favorites" />} />
-      )}
-      {segment === 'highlights' && <HighlightList />}
-      {segment === 'notes' && <NoteList />}
-      {segment === 'activity' && <ActivityFeed />}
+      {/* Only these lists use Gesture Handler, which would otherwise load at each launch. */}
+      <GestureHandlerRootView>
+        {segment === 'favorites' && (
+          <SavedVerseList type="favorite" emptyState={<LibraryEmptyState segment="favorites" />} />
+        )}
+        {segment === 'highlights' && <HighlightList />}
+        {segment === 'notes' && <NoteList />}
+        {segment === 'activity' && <ActivityFeed />}
+      </GestureHandlerRootView>
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { LayoutDirectionProvider } from '@/hooks/useLayoutDirection';
@@ -14,12 +13,10 @@ export function DeviceProviders({
   children: ReactNode;
 }): ReactNode {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <LayoutDirectionProvider direction={platform.layoutDirection.current}>
-          {children}
-        </LayoutDirectionProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <LayoutDirectionProvider direction={platform.layoutDirection.current}>
+        {children}
+      </LayoutDirectionProvider>
+    </SafeAreaProvider>
   );
 }
