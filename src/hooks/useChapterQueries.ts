@@ -5,6 +5,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { AnnotatedChapter } from '@/domain/annotatedChapter';
 import type { ChapterOutline } from '@/domain/outline';
@@ -38,8 +39,16 @@ function useChapterQueryFactory(): (chapter: ChapterOutline | undefined) => Chap
   };
 }
 
+/** Also starts reading the chapter's read state, so that it does not arrive in a render after the text's. */
 export function useAnnotatedChapter(chapter: ChapterOutline | undefined): UseQueryResult<AnnotatedChapter> {
-  return useQuery({ ...useChapterQueryFactory()(chapter).text, enabled: chapter !== undefined });
+  const queryClient = useQueryClient();
+  const { text, readState } = useChapterQueryFactory()(chapter);
+  const result = useQuery({ ...text, enabled: chapter !== undefined });
+  const prefetchReadState = useEffectEvent(() => queryClient.prefetchQuery(readState));
+  useEffect(() => {
+    if (result.isLoading) void prefetchReadState();
+  }, [result.isLoading]);
+  return result;
 }
 
 export function useChapterReadState(chapter: ChapterOutline): UseQueryResult<ChapterReadState> {

@@ -3,6 +3,7 @@ import { Activity, type ReactNode, useDeferredValue } from 'react';
 import type { ChapterOutline } from '@/domain/outline';
 import { createChapterTarget } from '@/domain/readerTarget';
 import { useAnnotatedChapter } from '@/hooks/useChapterQueries';
+import { useActiveEdition } from '@/hooks/usePreferences';
 import type { ReaderLocation } from '@/hooks/useReaderLocation';
 
 import { ChapterText, type ChapterTextProps } from './ChapterText';
@@ -17,15 +18,18 @@ interface ChapterPagesProps extends Omit<ChapterTextProps, 'shouldFlash' | 'isHi
  * the key of the visit that would open it, so a page turn reveals it and any other navigation discards it.
  */
 export function ChapterPages({ location, next, ...textProps }: ChapterPagesProps): ReactNode {
-  // The deferred value only gives the timing: it can still be a chapter of the previous edition.
-  const isPastFirstFrame = useDeferredValue<ChapterOutline | null | undefined>(next, null) === next;
-  const { data: nextChapter } = useAnnotatedChapter(isPastFirstFrame ? next : undefined);
+  const { outline } = useActiveEdition();
+  const deferredNext = useDeferredValue<ChapterOutline | null | undefined>(next, null);
+  // The deferred value can still be a chapter of the previous edition, with other canonical verses.
+  const { data: nextChapter } = useAnnotatedChapter(
+    deferredNext && outline.chapters.includes(deferredNext) ? deferredNext : undefined,
+  );
   return (
     <>
       <Activity key={location.visitKey}>
         <ChapterText {...textProps} shouldFlash={location.shouldFlash} />
       </Activity>
-      {next && nextChapter && (
+      {next && next === deferredNext && nextChapter && (
         <Activity key={location.getNextVisitKey(nextChapter)} mode="hidden">
           <ChapterText
             {...textProps}
