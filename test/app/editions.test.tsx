@@ -67,7 +67,8 @@ describe('the picker', () => {
     await press(/^Knjiga/, 'radio');
 
     await waitForActiveEdition(device, 'hr-kok');
-    expect(await waitForInstall('Knjiga')).toBeChecked();
+    // The row is replaced when it moves to the downloaded editions, so it is found and checked in one step.
+    await waitFor(() => expect(screen.getByRole('radio', { name: /^Knjiga[^…]*$/ })).toBeChecked());
   });
 
   it('downloads without switching from the download button', async () => {
