@@ -17,7 +17,15 @@ async function openPicker(properties = {}) {
 }
 
 const findOption = (name) => screen.findByRole('radio', { name });
-const waitForInstall = (name) => findOption(new RegExp(`^${name}[^…]*$`));
+const createInstalledPattern = (name) => new RegExp(`^${name}[^…]*$`);
+const waitForInstall = (name) => findOption(createInstalledPattern(name));
+
+/** A row is replaced when it moves to the downloaded editions, so it is found and checked in one step. */
+function expectInstalledAndChosen(name) {
+  return waitFor(() =>
+    expect(screen.getByRole('radio', { name: createInstalledPattern(name) })).toBeChecked(),
+  );
+}
 
 async function waitForActiveEdition(device, editionId) {
   await waitFor(async () => expect((await device.getActiveEdition()).edition.id).toBe(editionId));
@@ -67,8 +75,7 @@ describe('the picker', () => {
     await press(/^Knjiga/, 'radio');
 
     await waitForActiveEdition(device, 'hr-kok');
-    // The row is replaced when it moves to the downloaded editions, so it is found and checked in one step.
-    await waitFor(() => expect(screen.getByRole('radio', { name: /^Knjiga[^…]*$/ })).toBeChecked());
+    await expectInstalledAndChosen('Knjiga');
   });
 
   it('downloads without switching from the download button', async () => {
@@ -104,7 +111,7 @@ describe('the picker', () => {
     await press(/^Try downloading Knjiga/);
 
     await waitForActiveEdition(device, 'hr-kok');
-    expect(await waitForInstall('Knjiga')).toBeChecked();
+    await expectInstalledAndChosen('Knjiga');
   });
 
   it("keeps an interrupted download's file through the next launch's cleanup", async () => {
